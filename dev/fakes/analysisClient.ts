@@ -4,6 +4,19 @@ import type {AnalysisRequest} from '../../models/request';
 import {advise, type Observation} from '../../playbook';
 import type {AnalysisClient} from '../../services/analysisClient';
 
+export const cannedCases = [
+  'stove',
+  'pellet_stove',
+  'high_flag',
+  'low_confidence',
+  'unknown_enums',
+  'missing_flags',
+  'delay',
+  'failure',
+  'garbage',
+] as const;
+export type CannedCase = (typeof cannedCases)[number];
+
 /** Longer than the app waits. */
 const DELAY_MS = 35_000;
 
@@ -38,7 +51,7 @@ function delay(signal: AbortSignal): Promise<void> {
   });
 }
 
-const cannedReplies = {
+const cannedReplies: Record<CannedCase, Reply> = {
   stove: request => adviceFor(request),
   // A wood stove's method and damper, so that the phone's own rules must correct them.
   pellet_stove: request => ({
@@ -74,9 +87,7 @@ const cannedReplies = {
   delay: (request, signal) => delay(signal).then(() => adviceFor(request)),
   failure: () => Promise.reject(new AnalysisFailure('model_unavailable')),
   garbage: () => ({weather: 'cloudy', steps: 42}),
-} satisfies Record<string, Reply>;
-
-export type CannedCase = keyof typeof cannedReplies;
+};
 
 export interface FakeAnalysisClient extends AnalysisClient {
   answerWith: (cannedCase: CannedCase) => void;
@@ -91,13 +102,13 @@ export function createFakeAnalysisClient(): FakeAnalysisClient {
 
   return {
     requests,
-    answerWith(cannedCase) {
+    answerWith(cannedCase): void {
       reply = cannedReplies[cannedCase];
     },
-    observe(changes) {
+    observe(changes): void {
       reply = (request): Advice => adviceFor(request, changes);
     },
-    async analyze(request, photoUris, signal) {
+    async analyze(request, photoUris, signal): Promise<unknown> {
       requests.push({request, photoUris});
       const body = await reply(request, signal);
       if (signal.aborted) {

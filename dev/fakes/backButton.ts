@@ -8,11 +8,11 @@ export interface FakeBackButton extends BackButton {
 export function createFakeBackButton(): FakeBackButton {
   const interceptors = new Set<() => void>();
   return {
-    intercept(onPress) {
+    intercept(onPress): () => void {
       interceptors.add(onPress);
       return () => interceptors.delete(onPress);
     },
-    press() {
+    press(): boolean {
       const latest = [...interceptors].pop();
       latest?.();
       return latest !== undefined;

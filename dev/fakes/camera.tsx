@@ -12,6 +12,8 @@ import type {
 } from '../../services/camera';
 import {createSettable, type Settable} from './watched';
 
+export const workingCamera: CameraStatus = {state: 'ready', hasFlash: true};
+
 export interface FakeCamera extends Camera {
   /** The permission as it stands. */
   access: CameraPermission;
@@ -56,7 +58,7 @@ export function createFakeCamera(
   const camera: FakeCamera = {
     access: 'granted',
     answer: 'granted',
-    status: createSettable<CameraStatus>({state: 'ready', hasFlash: true}),
+    status: createSettable(workingCamera),
     active: false,
     shots: [],
     permission: () => camera.access,

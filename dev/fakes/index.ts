@@ -46,7 +46,7 @@ export function createFakeServices(): FakeServices {
     inForeground: createSettable(true),
     locator: createFakeLocator(),
     online: createSettable(true),
-    async openSystemSettings() {
+    async openSystemSettings(): Promise<void> {
       systemSettings.timesOpened += 1;
     },
     photoFiles,

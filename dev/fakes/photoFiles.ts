@@ -20,8 +20,8 @@ export function createFakePhotoFiles(disk: FakeDisk): FakePhotoFiles {
     files,
     temporary,
     unreadable,
-    prepare: async () => {},
-    async add(temporaryUri) {
+    prepare: () => Promise.resolve(),
+    async add(temporaryUri): Promise<string> {
       temporary.delete(temporaryUri);
       requireSpace(disk);
       if (unreadable.has(temporaryUri)) {
@@ -34,7 +34,7 @@ export function createFakePhotoFiles(disk: FakeDisk): FakePhotoFiles {
     },
     uriOf: name => `file:///documents/photos/${name}`,
     list: async () => [...files.keys()],
-    async remove(names) {
+    async remove(names): Promise<void> {
       names.forEach(name => files.delete(name));
     },
     clearTemporary: async () => temporary.clear(),

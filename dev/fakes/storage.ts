@@ -24,11 +24,11 @@ export function createFakeStorage(disk: FakeDisk): FakeStorage {
     getAllKeys: async () => [...rows.keys()],
     getMany: async keys =>
       Object.fromEntries(keys.map(key => [key, read(key)])),
-    async setMany(changed) {
+    async setMany(changed): Promise<void> {
       requireSpace(disk);
       Object.entries(changed).forEach(([key, row]) => rows.set(key, row));
     },
-    async removeMany(keys) {
+    async removeMany(keys): Promise<void> {
       keys.forEach(key => rows.delete(key));
     },
   };

@@ -9,11 +9,11 @@ export function createSettable<Value>(initial: Value): Settable<Value> {
   let value = initial;
   return {
     current: () => value,
-    subscribe(onChange) {
+    subscribe(onChange): () => void {
       listeners.add(onChange);
       return () => listeners.delete(onChange);
     },
-    set(next) {
+    set(next): void {
       value = next;
       listeners.forEach(onChange => onChange());
     },
