@@ -1,0 +1,17 @@
+export {
+  cancelAnalysis,
+  correctSetup,
+  discardAnalysis,
+  setAnswers,
+  submitAnalysis,
+} from './analyses';
+export {
+  addDraftPhoto,
+  editDraft,
+  removeDraftPhoto,
+  reuseSetup,
+  startDiagnosisFrom,
+} from './drafts';
+export {deleteEntry, saveEntry} from './entries';
+export {importPhoto, releasePhotos} from './photos';
+export {changeSettings, deleteAllData} from './settings';

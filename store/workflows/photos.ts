@@ -1,0 +1,25 @@
+import {selectPhotosInUse} from '../selectors';
+import {explainFailure, type Workflow} from './workflow';
+
+/** Copies a photo into the app's folder, and resolves with its name there. */
+export function importPhoto(temporaryUri: string): Workflow<Promise<string>> {
+  return async (dispatch, _getState, {photoFiles}) => {
+    try {
+      return await photoFiles.add(temporaryUri);
+    } catch (error) {
+      throw await dispatch(explainFailure(error, 'unreadable_photo'));
+    }
+  };
+}
+
+/** Removes those of the photos that no record uses. Never rejects. */
+export function releasePhotos(names: string[]): Workflow {
+  return async (_dispatch, getState, {photoFiles}) => {
+    const inUse = selectPhotosInUse(getState());
+    try {
+      await photoFiles.remove(names.filter(name => !inUse.has(name)));
+    } catch {
+      // The next launch sweeps up a file that is left.
+    }
+  };
+}
