@@ -1,0 +1,6 @@
+export {
+  observableCauses,
+  observableHazards,
+  observationSchema,
+  type Observation,
+} from './observation';
