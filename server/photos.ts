@@ -1,0 +1,40 @@
+import sharp from 'sharp';
+import {PHOTO_LONG_EDGE, PHOTO_QUALITY} from '../models/photo';
+import {ServiceError} from './errors';
+
+const MAX_MEGAPIXELS = 25;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+// The cache would keep recent photos in memory after their requests end.
+sharp.cache(false);
+
+function rejectAsDamaged(): never {
+  throw new ServiceError('damaged_photo');
+}
+
+/** Gives the JPEG that the model sees: upright, no larger than needed, with no metadata. */
+export async function preparePhoto(upload: Buffer): Promise<Buffer> {
+  // sharp picks its decoder by these bytes, so no other decoder ever sees an upload.
+  if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    throw new ServiceError('not_jpeg');
+  }
+
+  // Some phones write JPEGs that draw a harmless warning, so only errors fail.
+  const image = sharp(upload, {failOn: 'error', limitInputPixels: false});
+  const {width, height} = await image.metadata().catch(rejectAsDamaged);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    throw new ServiceError('photo_too_large', {
+      message: `A photo has more than ${MAX_MEGAPIXELS} megapixels.`,
+    });
+  }
+
+  return image
+    .autoOrient()
+    .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .jpeg({quality: PHOTO_QUALITY})
+    .toBuffer()
+    .catch(rejectAsDamaged);
+}
