@@ -40,6 +40,8 @@ export function Diagram({id, units}: Props): ReactElement {
           color={palette.accent}
         />
         <Svg
+          width="100%"
+          height="100%"
           viewBox={`0 0 ${canvas.width} ${canvas.height}`}
           fill={palette.text}
           style={StyleSheet.absoluteFill}>
