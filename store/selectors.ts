@@ -74,13 +74,21 @@ export function selectDraft(state: RootState, mode: Mode): Draft | undefined {
     .find(draft => draft.mode === mode);
 }
 
+/** There is more than one only if removing an older result was cut short. */
+export function selectUnsavedResults(
+  state: RootState,
+  mode: Mode,
+): CompleteAnalysis[] {
+  return selectUnsaved(state)
+    .filter(analysis => analysis.status === 'complete')
+    .filter(result => result.mode === mode);
+}
+
 export function selectUnsavedResult(
   state: RootState,
   mode: Mode,
 ): CompleteAnalysis | undefined {
-  return selectUnsaved(state)
-    .filter(analysis => analysis.status === 'complete')
-    .find(result => result.mode === mode);
+  return selectUnsavedResults(state, mode)[0];
 }
 
 /** The same pair gives the same object, so a list redraws only the row that changed. */

@@ -15,7 +15,10 @@ import {
   type RecordLists,
 } from './rows';
 
-const rowSchema = z.object({version: z.int().positive(), record: z.unknown()});
+const rowSchema = z.object({
+  version: z.int().positive(),
+  record: z.unknown().optional(),
+});
 
 class NewerFormatError extends Error {
   constructor(version: number) {

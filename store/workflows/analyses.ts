@@ -7,7 +7,7 @@ import {
   selectAnalysis,
   selectEntryOf,
   selectUnits,
-  selectUnsavedResult,
+  selectUnsavedResults,
 } from '../selectors';
 import {
   correctionEnded,
@@ -15,7 +15,7 @@ import {
   correctionStarted,
 } from '../slices/corrections';
 import {analysisRemoved, analysisSet} from '../slices/records';
-import {releasePhotos} from './photos';
+import {removeUnusedPhotos} from './photos';
 import {abortRequest, requestAdvice} from './requestAdvice';
 import {oneAtATime, storedOrUndone, type Workflow} from './workflow';
 
@@ -45,12 +45,12 @@ function withAdvice(analysis: Analysis, advice: Advice): CompleteAnalysis {
 /** The result shows whether or not it can be stored. */
 function replaceUnsavedResult(result: CompleteAnalysis): Workflow {
   return async (dispatch, getState) => {
-    const older = selectUnsavedResult(getState(), result.mode);
+    const older = selectUnsavedResults(getState(), result.mode);
     dispatch(analysisSet(result));
-    if (older) {
-      // If it can't be removed it waits behind the newer one, to be discarded by hand.
-      await Promise.allSettled([dispatch(discardAnalysis(older.id))]);
-    }
+    // One that can't be removed now goes with the next result.
+    await Promise.allSettled(
+      older.map(({id}) => dispatch(discardAnalysis(id))),
+    );
   };
 }
 
@@ -132,7 +132,7 @@ export function discardAnalysis(analysisId: string): Workflow {
     await dispatch(
       storedOrUndone(persistence.commitRemovals(), analysisSet(analysis)),
     );
-    await dispatch(releasePhotos(analysis.photoUris));
+    await dispatch(removeUnusedPhotos(analysis.photoUris));
   });
 }
 

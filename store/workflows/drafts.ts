@@ -6,7 +6,7 @@ import type {Hints} from '../../models/request';
 import {selectAnalysis, selectDraft} from '../selectors';
 import {analysisRemoved, analysisSet} from '../slices/records';
 import {cancelAnalysis} from './analyses';
-import {importPhoto, releasePhotos} from './photos';
+import {importPhoto, removeUnusedPhotos} from './photos';
 import {oneAtATime, storedOrUndone, type Workflow} from './workflow';
 
 type DraftChoices = Partial<
@@ -80,7 +80,7 @@ export function addDraftPhoto(mode: Mode, temporaryUri: string): Workflow {
     try {
       await dispatch(attachPhoto(mode, name));
     } finally {
-      await dispatch(releasePhotos([name]));
+      await dispatch(removeUnusedPhotos([name]));
     }
   });
 }
@@ -96,7 +96,7 @@ export function removeDraftPhoto(mode: Mode, name: string): Workflow {
     dispatch(analysisSet(edited(draft, {photoUris})));
     try {
       await persistence.commit();
-      await dispatch(releasePhotos([name]));
+      await dispatch(removeUnusedPhotos([name]));
     } catch {
       // The stored draft still names the file, so it stays for a later sweep.
     }

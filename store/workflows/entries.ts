@@ -9,7 +9,7 @@ import {
   fireRestored,
 } from '../slices/records';
 import {cancelAnalysis} from './analyses';
-import {releasePhotos} from './photos';
+import {removeUnusedPhotos} from './photos';
 import {oneAtATime, storedOrUndone, type Workflow} from './workflow';
 
 /** Makes or updates the analysis's one entry, and resolves with its id once it is stored. */
@@ -41,7 +41,7 @@ export function saveEntry(
     const undo = earlier ? entrySet(earlier) : entryRemoved(entry.id);
     await dispatch(storedOrUndone(persistence.commit(), undo));
     if (earlier) {
-      await dispatch(releasePhotos(earlier.photoUris));
+      await dispatch(removeUnusedPhotos(earlier.photoUris));
     }
     return entry.id;
   });
@@ -60,7 +60,7 @@ export function deleteEntry(entryId: string): Workflow {
     );
     // Files wait for the rows: a spare file is swept up, but a lost one is gone.
     await dispatch(
-      releasePhotos([...fire.entry.photoUris, ...fire.analysis.photoUris]),
+      removeUnusedPhotos([...fire.entry.photoUris, ...fire.analysis.photoUris]),
     );
   });
 }

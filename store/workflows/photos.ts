@@ -1,5 +1,5 @@
 import {selectPhotosInUse} from '../selectors';
-import {explainFailure, type Workflow} from './workflow';
+import {explainFailure, oneAtATime, type Workflow} from './workflow';
 
 /** Copies a photo into the app's folder, and resolves with its name there. */
 export function importPhoto(temporaryUri: string): Workflow<Promise<string>> {
@@ -12,8 +12,8 @@ export function importPhoto(temporaryUri: string): Workflow<Promise<string>> {
   };
 }
 
-/** Removes those of the photos that no record uses. Never rejects. */
-export function releasePhotos(names: string[]): Workflow {
+/** Call it only once the change that let go of the photos is stored. */
+export function removeUnusedPhotos(names: string[]): Workflow {
   return async (_dispatch, getState, {photoFiles}) => {
     const inUse = selectPhotosInUse(getState());
     try {
@@ -22,4 +22,12 @@ export function releasePhotos(names: string[]): Workflow {
       // The next launch sweeps up a file that is left.
     }
   };
+}
+
+/**
+ * Removes those of the photos that no record uses. Never rejects. It waits its
+ * turn because a save under way may yet claim a photo, or fail and need one back.
+ */
+export function releasePhotos(names: string[]): Workflow {
+  return oneAtATime(removeUnusedPhotos(names));
 }

@@ -1,6 +1,6 @@
 import {selectUnreadableCount} from '../selectors';
 import {analysisSet} from '../slices/records';
-import {releasePhotos} from './photos';
+import {removeUnusedPhotos} from './photos';
 import type {Workflow} from './workflow';
 
 function failPendingAnalyses(): Workflow<void> {
@@ -19,7 +19,7 @@ function sweepPhotos(): Workflow {
   return async (dispatch, getState, {photoFiles}) => {
     // An unreadable row may name photos that look unused.
     if (selectUnreadableCount(getState()) === 0) {
-      await dispatch(releasePhotos(await photoFiles.list()));
+      await dispatch(removeUnusedPhotos(await photoFiles.list()));
     }
   };
 }

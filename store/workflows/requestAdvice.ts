@@ -24,20 +24,11 @@ function watchDeadline(
   onPassed: () => void,
 ): () => void {
   const deadline = Date.now() + TIMEOUT_MS;
-  const checkClock = (): void => {
-    clearTimeout(timer);
-    const remaining = deadline - Date.now();
-    if (remaining > 0) {
-      timer = setTimeout(onPassed, remaining);
-    } else {
-      onPassed();
-    }
-  };
-  let timer = setTimeout(onPassed, TIMEOUT_MS);
+  const timer = setTimeout(onPassed, TIMEOUT_MS);
   // Timers stand still in the background, so the clock decides on return.
   const unsubscribe = inForeground.subscribe(() => {
-    if (inForeground.current()) {
-      checkClock();
+    if (inForeground.current() && Date.now() >= deadline) {
+      onPassed();
     }
   });
   return () => {
