@@ -3,6 +3,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset leaves untransformed.
     '@babel/plugin-transform-export-namespace-from',
+    './tooling/inlineServiceUrl',
     'react-native-worklets/plugin',
   ],
 };
