@@ -19,3 +19,7 @@ export function linesFor(lines: Line[], scene: Scene): string[] {
     .filter(({lit}) => lit === undefined || lit === scene.lit)
     .map(({text}) => inUnits(text, scene.units));
 }
+
+export function lowerFirst(sentence: string): string {
+  return sentence.charAt(0).toLowerCase() + sentence.slice(1);
+}

@@ -1,0 +1,79 @@
+import {fuelsOnHand, type CompleteAnalysis} from '../models/analysis';
+import type {Symptom} from '../models/enums';
+import type {CauseCode} from './causes';
+import {causeOrder} from './causes/order';
+import {hearthOf, hearthsBySetup, indoors, type FueledSetup} from './hearth';
+
+export type Problem = FueledSetup &
+  Pick<CompleteAnalysis, 'symptoms' | 'causes'>;
+
+const mostUrgentFirst: Symptom[] = [
+  'smoke_into_room',
+  'burns_too_fast',
+  'weak_draw',
+  'smoldering',
+  'wont_catch',
+];
+
+export function byUrgency(symptoms: Symptom[]): Symptom[] {
+  return mostUrgentFirst.filter(symptom => symptoms.includes(symptom));
+}
+
+/** With no symptom picked, any of them could be the trouble. */
+export function symptomsToConsider(symptoms: Symptom[]): Symptom[] {
+  return symptoms.length > 0 ? byUrgency(symptoms) : mostUrgentFirst;
+}
+
+/** Every symptom but a fast burn can come from too little air or draft. */
+export function isAirStarved(symptom: Symptom): boolean {
+  return symptom !== 'burns_too_fast';
+}
+
+/** Takes each list's first item, then each one's second, and so on. */
+function interleave(lists: CauseCode[][]): CauseCode[] {
+  return lists
+    .flatMap(list => list.map((code, rank) => ({code, rank})))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({code}) => code);
+}
+
+/** What could explain the symptoms on this hearth, in the playbook's order. */
+export function likelyCauses(problem: Problem): CauseCode[] {
+  const hearths = [hearthOf(problem)];
+  if (fuelsOnHand(problem).includes('coal')) {
+    hearths.push(hearthsBySetup[problem.setupType].coal);
+  }
+  const symptoms = symptomsToConsider(problem.symptoms);
+  const codes = hearths
+    .filter(hearth => hearth !== 'unknown')
+    .flatMap(hearth =>
+      interleave(symptoms.map(symptom => causeOrder[hearth][symptom])),
+    );
+  return [...new Set(codes)];
+}
+
+export function mayBeBlocked(problem: Problem): boolean {
+  return (
+    indoors.includes(hearthOf(problem)) &&
+    symptomsToConsider(problem.symptoms).some(isAirStarved)
+  );
+}
+
+/**
+ * The causes that the photo shows, less those that this hearth cannot have and
+ * those whose cure would make the picked symptoms worse.
+ */
+export function seenCauses(problem: Problem): CauseCode[] {
+  const kindred = mostUrgentFirst.filter(symptom =>
+    problem.symptoms.some(
+      picked => isAirStarved(picked) === isAirStarved(symptom),
+    ),
+  );
+  const possible = likelyCauses({...problem, symptoms: kindred});
+  if (indoors.includes(hearthOf(problem))) {
+    possible.push('flue_blocked');
+  }
+  return [...new Set(problem.causes)].flatMap(seen =>
+    possible.filter(code => code === seen),
+  );
+}
