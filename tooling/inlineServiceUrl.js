@@ -1,8 +1,8 @@
+const VARIABLE = 'ANALYSIS_SERVICE_URL';
 const DEV_SERVICE_URL = 'http://localhost:8787';
 
 function serviceUrlFor(build) {
-  const {ANALYSIS_SERVICE_URL = ''} = process.env;
-  const setting = ANALYSIS_SERVICE_URL.trim();
+  const setting = process.env[VARIABLE]?.trim();
   if (!setting && build === 'debug') {
     return DEV_SERVICE_URL;
   }
@@ -10,7 +10,7 @@ function serviceUrlFor(build) {
   const address = URL.canParse(setting) ? new URL(setting).href : '';
   if (!schemes.some(scheme => address.startsWith(scheme))) {
     throw new Error(
-      `A ${build} build needs ANALYSIS_SERVICE_URL to start with ${schemes.join(' or ')}, ` +
+      `A ${build} build needs ${VARIABLE} to start with ${schemes.join(' or ')}, ` +
         `but it is ${setting ? `"${setting}"` : 'not set'}. See docs/phone.md.`,
     );
   }
@@ -26,7 +26,7 @@ module.exports = babel => {
   return {
     visitor: {
       MemberExpression(path) {
-        if (path.matchesPattern('process.env.ANALYSIS_SERVICE_URL')) {
+        if (path.matchesPattern(`process.env.${VARIABLE}`)) {
           path.replaceWith(babel.types.stringLiteral(serviceUrlFor(build)));
         }
       },
