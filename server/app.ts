@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import fastify, {type FastifyInstance} from 'fastify';
 import {analyzeRoute} from './analyzeRoute';
 import {handleError} from './errorHandler';
@@ -12,6 +13,7 @@ const DEADLINE_MS = 25_000;
 const GRACE_MS = 2000;
 
 const HEALTH_PATH = '/health';
+const NO_STORE = {'cache-control': 'no-store'};
 
 interface ServerOptions {
   model: VisionModel;
@@ -26,7 +28,9 @@ function drainOnClose(app: FastifyInstance, limitMs: number): void {
   let closing = false;
   app.addHook('preClose', async () => {
     closing = true;
-    setTimeout(() => app.server.closeAllConnections(), limitMs).unref();
+    sleep(limitMs, undefined, {ref: false}).then(() =>
+      app.server.closeAllConnections(),
+    );
   });
   app.addHook('onSend', async (_request, reply) => {
     if (closing) {
@@ -45,7 +49,9 @@ export function buildServer({
   const app = fastify({
     trustProxy: settings.trustedProxies,
     requestTimeout: deadlineMs + GRACE_MS,
-    frameworkErrors: handleError,
+    // A malformed URL is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.headers(NO_STORE)),
     // Fastify's own answer while closing has no code.
     return503OnClosing: false,
   });
@@ -56,7 +62,7 @@ export function buildServer({
     throw new ServiceError('not_found');
   });
   app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(NO_STORE);
     if (request.routeOptions.url !== HEALTH_PATH) {
       logWhenClosed(reply, log);
     }

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import {PHOTO_LONG_EDGE, PHOTO_QUALITY} from '../models/photo';
 import {ServiceError} from './errors';
 
@@ -12,7 +12,19 @@ function rejectAsDamaged(): never {
   throw new ServiceError('damaged_photo');
 }
 
-/** Gives the JPEG that the model sees: upright, no larger than needed, with no metadata. */
+/** Upright, no larger than the app sends, and with no metadata. */
+export function shrinkToJpeg(image: Sharp): Promise<Buffer> {
+  return image
+    .autoOrient()
+    .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .jpeg({quality: PHOTO_QUALITY})
+    .toBuffer();
+}
+
+/** Checks an upload and gives the JPEG that the model sees. */
 export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   // sharp picks its decoder by these bytes, so no other decoder ever sees an upload.
   if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
@@ -28,13 +40,5 @@ export async function preparePhoto(upload: Buffer): Promise<Buffer> {
     });
   }
 
-  return image
-    .autoOrient()
-    .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .jpeg({quality: PHOTO_QUALITY})
-    .toBuffer()
-    .catch(rejectAsDamaged);
+  return shrinkToJpeg(image).catch(rejectAsDamaged);
 }
