@@ -64,16 +64,12 @@ const cannedReplies: Record<CannedCase, Reply> = {
     method: 'top_down',
     damper: 'fully_open',
   }),
-  high_flag: request => ({
-    ...adviceFor(request),
-    safetyFlags: [
-      {
-        code: 'other',
-        severity: 'high',
-        message: 'Something that can burn is too close. Move it away now.',
-      },
-    ],
-  }),
+  high_flag: request =>
+    adviceFor(request, {
+      hazards: [
+        {code: 'items_close', certainty: 'clear', seen: 'A towel on the stove'},
+      ],
+    }),
   low_confidence: request => adviceFor(request, {setupConfidence: 0.35}),
   unknown_enums: request => ({
     ...adviceFor(request),
