@@ -64,3 +64,5 @@ export const scrims = {
   soft: 'rgba(13, 17, 16, 0.65)',
   strong: 'rgba(13, 17, 16, 0.92)',
 };
+
+export const wood = {bark: '#7A4E28', face: '#E3BC8A', grain: '#B98B55'};

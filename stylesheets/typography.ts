@@ -21,3 +21,6 @@ export const typeScale = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof typeScale;
+
+/** It has no line height, which would push a text field's text off center on iOS. */
+export const inputType = {fontFamily: fonts.regular, fontSize: 16};

@@ -1,0 +1,102 @@
+import {format} from 'date-fns/format';
+import {isThisYear} from 'date-fns/isThisYear';
+import CircleCheck from 'lucide-static/icons/circle-check.svg';
+import Circle from 'lucide-static/icons/circle.svg';
+import MapPin from 'lucide-static/icons/map-pin.svg';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {LoggedFire} from '../../models/logEntry';
+import {corners, space} from '../../stylesheets/spacing';
+import {themedStyles} from '../../stylesheets/theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Photo} from './Photo';
+import {Stars} from './Stars';
+import {Touchable} from './Touchable';
+
+interface Props {
+  fire: LoggedFire;
+  onPress: (entryId: string) => void;
+  /** Given only while entries are being selected. */
+  checked?: boolean;
+}
+
+function Row({fire: {entry, analysis}, onPress, checked}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const datePattern = isThisYear(entry.createdAt) ? 'd MMM' : 'd MMM yyyy';
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      onPress={() => onPress(entry.id)}
+      style={[styles.row, checked && styles.checked]}>
+      {checked !== undefined && (
+        <Icon
+          shape={checked ? CircleCheck : Circle}
+          color={checked ? 'accent' : 'muted'}
+          size={22}
+        />
+      )}
+      <Photo name={entry.photoUris[0]} style={styles.thumbnail} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <AppText variant="control" numberOfLines={2} style={styles.lead}>
+            {entry.title}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {format(entry.createdAt, datePattern)}
+          </AppText>
+        </View>
+        <AppText variant="secondary">
+          {t(`names.setup.${analysis.setupType}`)} ·{' '}
+          {t(`names.method.${analysis.method}`)}
+        </AppText>
+        <View style={styles.line}>
+          <View style={[styles.place, styles.lead]}>
+            {entry.placeLabel !== null && (
+              <>
+                <Icon shape={MapPin} color="muted" size={13} />
+                <AppText
+                  variant="caption"
+                  color="muted"
+                  numberOfLines={1}
+                  style={styles.words}>
+                  {entry.placeLabel}
+                </AppText>
+              </>
+            )}
+          </View>
+          {entry.rating !== null && <Stars rating={entry.rating} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+export const FireRow = memo(Row);
+
+const useStyles = themedStyles(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.medium,
+    paddingHorizontal: space.page,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+  checked: {backgroundColor: palette.panel},
+  thumbnail: {width: 84, height: 64, borderRadius: corners.picture},
+  words: {flex: 1},
+  // With large text the date and the stars drop to a line of their own.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.small,
+  },
+  lead: {flexGrow: 1, flexShrink: 1, flexBasis: 100},
+  place: {flexDirection: 'row', alignItems: 'center', gap: space.tight},
+}));

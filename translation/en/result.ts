@@ -1,0 +1,20 @@
+export const result = {
+  pending: {setup: 'Reading your setup…', diagnose: 'Reading your fire…'},
+  analyzing: 'Analyzing',
+  sentOnly: 'Photos are sent only for this analysis.',
+  failed: 'The analysis didn’t finish',
+  photosKept: 'Your photos are kept.',
+  editPhotos: 'Edit photos',
+  gasOrElectric: 'Gas or electric fire',
+  change: 'Change',
+  changeSetup: 'Change setup type',
+  notSure: 'Not sure. Please confirm the setup type',
+  confirmSetup: 'That’s right',
+  chooseSetup: 'Choose setup',
+  correcting: 'Analyzing again: {{setup}}',
+  correctionFailed:
+    'The setup was not changed, so this is still the earlier advice.',
+  diagnoseAgain: 'Diagnose again',
+  save: 'Save to log',
+  openEntry: 'View in log',
+};
