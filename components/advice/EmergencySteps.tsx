@@ -1,0 +1,43 @@
+import Ban from 'lucide-static/icons/ban.svg';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {EmergencyType} from '../../models/enums';
+import {emergencyPlan} from '../../playbook';
+import {useAppSelector} from '../../store/hooks';
+import {selectUnits} from '../../store/selectors';
+import {space} from '../../stylesheets/spacing';
+import {AppText, Title} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
+import {Section} from '../generic/Page';
+import {Panel} from '../generic/Panel';
+import {EmergencyNumbers} from './EmergencyNumbers';
+import {Steps} from './Steps';
+
+export function EmergencySteps({type}: {type: EmergencyType}): ReactElement {
+  const plan = emergencyPlan(type, useAppSelector(selectUnits));
+  return (
+    <Section>
+      <Title color="danger">{plan.title}</Title>
+      <AppText variant="secondary" color="muted">
+        {plan.signs}
+      </AppText>
+      <Steps steps={plan.steps} />
+      <Panel>
+        {plan.never.map(warning => (
+          <View key={warning} style={styles.warning}>
+            <Icon shape={Ban} color="danger" />
+            <AppText variant="secondaryStrong" style={styles.words}>
+              {warning}
+            </AppText>
+          </View>
+        ))}
+      </Panel>
+      <EmergencyNumbers />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: {flexDirection: 'row', gap: space.medium},
+  words: {flex: 1},
+});

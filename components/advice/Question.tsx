@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Answer} from '../../models/enums';
+import {AppText, Label} from '../generic/AppText';
+import {Button, ButtonRow} from '../generic/Button';
+import {Panel} from '../generic/Panel';
+import {useAnnouncement} from '../generic/useAnnouncement';
+
+const replies = ['yes', 'no', 'not_sure'] as const;
+
+interface Props {
+  question: string;
+  position: number;
+  total: number;
+  onAnswer: (answer: Answer) => void;
+}
+
+export function Question({
+  question,
+  position,
+  total,
+  onAnswer,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  // The first question arrives with the page, and must not talk over a red flag.
+  useAnnouncement(position > 1 ? question : undefined);
+  return (
+    <Panel>
+      <View style={styles.heading}>
+        <Label role="heading">{t('advice.narrowDown')}</Label>
+        <AppText variant="caption" color="muted">
+          {t('common.position', {number: position, total})}
+        </AppText>
+      </View>
+      <AppText style={styles.question}>{question}</AppText>
+      <ButtonRow>
+        {replies.map(reply => (
+          <Button
+            key={reply}
+            fill
+            kind="secondary"
+            label={t(`advice.reply.${reply}`)}
+            onPress={() => onAnswer(reply)}
+          />
+        ))}
+      </ButtonRow>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  // Room for two lines keeps the buttons under the thumb from one question to the next.
+  question: {minHeight: 44},
+});
