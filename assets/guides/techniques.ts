@@ -68,7 +68,7 @@ export const techniqueArticles = {
     summary: 'When to turn down and reload',
     icon: Gauge,
     body: cleanStove,
-    relatedIds: ['damper-and-vents', 'dry-wood', 'chimney-fires'],
+    relatedIds: ['top-down', 'damper-and-vents', 'dry-wood'],
     sources:
       'US Environmental Protection Agency, BurnRight, Condar, Firecat, Jøtul and Quadra-Fire.',
   },

@@ -54,10 +54,10 @@ export const safetyDrawings = {
     description:
       'Ash in a metal can with a tight lid, standing outdoors on stone, at least {10 ft|3.1 m} from the house. Embers inside can live for four days.',
     captions: [
-      {text: 'Metal can, tight lid', x: 240, y: 30},
-      {text: 'At least {10 ft|3.1 m}', x: 146, y: 94},
+      {text: 'Metal can, tight lid', x: 243, y: 52},
+      {text: 'At least {10 ft|3.1 m}', x: 150, y: 98},
       {text: 'Any building', x: 52, y: 161},
-      {text: 'Embers can live\nfor four days', x: 240, y: 161},
+      {text: 'Embers can live\nfor four days', x: 243, y: 161},
     ],
   },
 } satisfies Record<string, Drawing>;

@@ -45,11 +45,11 @@ export const techniqueDrawings = {
   'lean-to': {
     Artwork: LeanTo,
     description:
-      'A lean-to: one long stick set at an angle over tinder, with small sticks leaned along it.',
+      'A lean-to: a thick log lies across the breeze, with tinder on its sheltered side. Kindling and thin splits lean on the log as a roof.',
     callouts: [
-      {text: 'One long stick,\nset at an angle', x: 176, y: 46},
-      {text: 'Kindling leans on it', x: 133, y: 92},
-      {text: 'Tinder underneath', x: 165, y: 156},
+      {text: 'A thick log turns\nthe breeze aside', x: 108, y: 30},
+      {text: 'Kindling and splits\nlean on it as a roof', x: 108, y: 95},
+      {text: 'Tinder on the\nsheltered side', x: 122, y: 156},
     ],
   },
   'clean-stove': {
