@@ -105,14 +105,22 @@ export function selectFire(
   return entry && pairUp(entry, selectAnalysis(state, entry.analysisId));
 }
 
-/** Newest first. */
+const selectSortedEntries = createSelector([selectEntries], entries =>
+  Object.values(entries).sort(newestFirst),
+);
+
+function sameFires(a: LoggedFire[], b: LoggedFire[]): boolean {
+  return a.length === b.length && a.every((fire, index) => fire === b[index]);
+}
+
+/** Newest first. A change to a draft gives the same list, so the log is not redrawn. */
 export const selectFires: (state: RootState) => LoggedFire[] = createSelector(
-  [selectEntries, selectAnalyses],
+  [selectSortedEntries, selectAnalyses],
   (entries, analyses) =>
-    Object.values(entries)
-      .sort(newestFirst)
+    entries
       .map(entry => pairUp(entry, analyses[entry.analysisId]))
       .filter(fire => fire !== undefined),
+  {memoizeOptions: {resultEqualityCheck: sameFires}},
 );
 
 export function selectPhotosInUse(state: RootState): Set<string> {

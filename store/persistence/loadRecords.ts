@@ -1,7 +1,8 @@
+import {freeze} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {analysisSchema} from '../../models/analysis';
-import {logEntrySchema} from '../../models/logEntry';
-import {settingsSchema} from '../../models/settings';
+import {analysisSchema, type Analysis} from '../../models/analysis';
+import {logEntrySchema, type LogEntry} from '../../models/logEntry';
+import {settingsSchema, type Settings} from '../../models/settings';
 import type {RowStorage} from '../../services/rowStorage';
 import type {Records} from '../slices/records';
 import {inBatches} from './batches';
@@ -12,13 +13,14 @@ import {
   entryKey,
   FORMAT_VERSION,
   SETTINGS_KEY,
-  type RecordLists,
 } from './rows';
 
-const rowSchema = z.object({
-  version: z.int().positive(),
-  record: z.unknown().optional(),
-});
+// Compiled, because they run for every row of the log at launch.
+const storedRow = z.compile(
+  z.object({version: z.int().positive(), record: z.unknown().optional()}),
+);
+const storedAnalysis = z.compile(analysisSchema);
+const storedEntry = z.compile(logEntrySchema);
 
 class NewerFormatError extends Error {
   constructor(version: number) {
@@ -26,22 +28,25 @@ class NewerFormatError extends Error {
   }
 }
 
-function readRow(key: string, text: string, into: RecordLists): void {
-  const {version, record} = rowSchema.parse(JSON.parse(text));
+interface ReadRows {
+  analyses: Analysis[];
+  entries: LogEntry[];
+  settings: Settings | null;
+  unreadableKeys: string[];
+}
+
+function readRow(key: string, text: string, into: ReadRows): void {
+  const {version, record} = storedRow.parse(JSON.parse(text));
   if (version > FORMAT_VERSION) {
     throw new NewerFormatError(version);
   }
   if (key.endsWith(ANALYSIS_SUFFIX)) {
-    into.analyses.push(analysisSchema.parse(record));
+    into.analyses.push(storedAnalysis.parse(record));
   } else if (key.endsWith(ENTRY_SUFFIX)) {
-    into.entries.push(logEntrySchema.parse(record));
+    into.entries.push(storedEntry.parse(record));
   } else if (key === SETTINGS_KEY) {
     into.settings = settingsSchema.parse(record);
   }
-}
-
-interface ReadRows extends RecordLists {
-  unreadableKeys: string[];
 }
 
 async function readRows(storage: RowStorage): Promise<ReadRows> {
@@ -79,14 +84,15 @@ export async function loadRecords(
   const unreadable = new Set(unreadableKeys);
   const records: Records = {analyses: {}, entries: {}, settings};
 
+  // Freezing each record now spares Immer a walk through them all at the first change.
   for (const analysis of analyses) {
     if (!unreadable.has(entryKey(analysis.id))) {
-      records.analyses[analysis.id] = analysis;
+      records.analyses[analysis.id] = freeze(analysis);
     }
   }
   for (const entry of entries) {
     if (records.analyses[entry.analysisId]?.status === 'complete') {
-      records.entries[entry.id] = entry;
+      records.entries[entry.id] = freeze(entry);
     } else {
       unreadable.add(analysisKey(entry.analysisId));
     }

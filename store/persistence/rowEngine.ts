@@ -2,7 +2,7 @@ import type {RowStorage} from '../../services/rowStorage';
 import {createQueue} from '../queue';
 import type {Records} from '../slices/records';
 import {inBatches} from './batches';
-import {serialize, withKeys, type KeyedRecord} from './rows';
+import {keyOf, serialize, type StoredRecord} from './rows';
 
 interface PersistedState {
   records: Records;
@@ -20,12 +20,35 @@ export interface RowEngine {
   commitRemovals: () => Promise<void>;
 }
 
-function keyed({analyses, entries, settings}: Records): KeyedRecord[] {
-  return withKeys({
-    analyses: Object.values(analyses),
-    entries: Object.values(entries),
-    settings,
-  });
+interface Difference {
+  changed: StoredRecord[];
+  removed: StoredRecord[];
+}
+
+function allOf({analyses, entries, settings}: Records): Set<StoredRecord> {
+  return new Set([
+    ...Object.values(analyses),
+    ...Object.values(entries),
+    ...(settings ? [settings] : []),
+  ]);
+}
+
+/** Records are never changed in place, so a new object is a changed record. */
+function compare(
+  stored: Set<StoredRecord>,
+  wanted: Set<StoredRecord>,
+): Difference {
+  const changed = [...wanted].filter(record => !stored.has(record));
+  const changedKeys = new Set(changed.map(keyOf));
+  const removed = [...stored].filter(
+    record => !wanted.has(record) && !changedKeys.has(keyOf(record)),
+  );
+  return {changed, removed};
+}
+
+/** Removed in this order, no entry is ever left without its analysis. */
+function entryJustBeforeItsAnalysis(a: StoredRecord, b: StoredRecord): number {
+  return keyOf(a) > keyOf(b) ? -1 : 1;
 }
 
 /**
@@ -38,50 +61,42 @@ export function createRowEngine(
   loaded: Records,
 ): RowEngine {
   const inTurn = createQueue();
-  const stored = new Map(keyed(loaded));
-  let latest = loaded;
+  let stored = allOf(loaded);
+  let wanted = new Set(stored);
 
-  async function removeRows(keys: string[]): Promise<void> {
-    // This order puts each entry just before its analysis, so stopping between
-    // two batches leaves no entry without one.
-    for (const batch of inBatches([...keys].sort().reverse())) {
-      await storage.removeMany(batch);
-      batch.forEach(key => stored.delete(key));
+  async function remove(records: StoredRecord[]): Promise<void> {
+    for (const batch of inBatches(records.sort(entryJustBeforeItsAnalysis))) {
+      await storage.removeMany(batch.map(keyOf));
+      batch.forEach(record => stored.delete(record));
     }
   }
 
-  async function removeAllBut(wanted: KeyedRecord[]): Promise<void> {
-    const wantedKeys = new Set(wanted.map(([key]) => key));
-    await removeRows([...stored.keys()].filter(key => !wantedKeys.has(key)));
-  }
-
-  async function writeChanged(wanted: KeyedRecord[]): Promise<void> {
-    const changed = wanted.filter(
-      ([key, record]) => stored.get(key) !== record,
-    );
+  async function write(records: Set<StoredRecord>): Promise<void> {
+    const {changed, removed} = compare(stored, records);
+    await remove(removed);
     if (changed.length > 0) {
       await storage.setMany(serialize(changed));
-      changed.forEach(([key, record]) => stored.set(key, record));
+      stored = new Set(records);
     }
   }
 
-  function commit(): Promise<void> {
-    return inTurn(async () => {
-      const wanted = keyed(latest);
-      await removeAllBut(wanted);
-      await writeChanged(wanted);
-    });
+  async function removeEveryRow(): Promise<void> {
+    await remove([...stored]);
+    for (const unreadableKeys of inBatches(await storage.getAllKeys())) {
+      await storage.removeMany(unreadableKeys);
+    }
   }
+
+  const commit = (): Promise<void> => inTurn(() => write(wanted));
 
   return {
     getItem: async () => ({records: loaded}),
     setItem: async (_key, {records}): Promise<void> => {
-      latest = records;
+      wanted = allOf(records);
       await Promise.allSettled([commit()]);
     },
-    removeItem: () =>
-      inTurn(async () => removeRows(await storage.getAllKeys())),
+    removeItem: () => inTurn(removeEveryRow),
     commit,
-    commitRemovals: () => inTurn(() => removeAllBut(keyed(latest))),
+    commitRemovals: () => inTurn(() => remove(compare(stored, wanted).removed)),
   };
 }

@@ -16,39 +16,28 @@ export const analysisKey = (analysisId: string): string =>
 export const entryKey = (analysisId: string): string =>
   analysisId + ENTRY_SUFFIX;
 
-export interface RecordLists {
-  analyses: Analysis[];
-  entries: LogEntry[];
-  settings: Settings | null;
+export type StoredRecord = Analysis | LogEntry | Settings;
+
+export function keyOf(record: StoredRecord): string {
+  if ('analysisId' in record) {
+    return entryKey(record.analysisId);
+  }
+  return 'status' in record ? analysisKey(record.id) : SETTINGS_KEY;
 }
 
-export type KeyedRecord = [key: string, record: Analysis | LogEntry | Settings];
-
-export function withKeys({
-  analyses = [],
-  entries = [],
-  settings,
-}: Partial<RecordLists>): KeyedRecord[] {
-  const keyed: KeyedRecord[] = settings ? [[SETTINGS_KEY, settings]] : [];
-  for (const analysis of analyses) {
-    keyed.push([analysisKey(analysis.id), analysis]);
-  }
-  for (const entry of entries) {
-    keyed.push([entryKey(entry.analysisId), entry]);
-  }
-  return keyed;
-}
-
-export function serialize(records: KeyedRecord[]): Record<string, string> {
+export function serialize(records: StoredRecord[]): Record<string, string> {
   return Object.fromEntries(
-    records.map(([key, record]) => [
-      key,
+    records.map(record => [
+      keyOf(record),
       JSON.stringify({version: FORMAT_VERSION, record}),
     ]),
   );
 }
 
-/** The rows that hold these records, ready for `RowStorage.setMany`. */
-export function toRows(records: Partial<RecordLists>): Record<string, string> {
-  return serialize(withKeys(records));
+/** The rows that hold a log, ready for `RowStorage.setMany`. */
+export function toRows(log: {
+  analyses: Analysis[];
+  entries: LogEntry[];
+}): Record<string, string> {
+  return serialize([...log.analyses, ...log.entries]);
 }
