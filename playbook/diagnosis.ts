@@ -1,29 +1,42 @@
 import type {Advice} from '../models/advice';
 import type {Units} from '../models/enums';
 import {causes, type CauseCode} from './causes';
+import {endsFire} from './flags';
 import {chimneyed, hearthOf, indoors, outdoors, pellet} from './hearth';
 import {linesFor, lowerFirst, type Line} from './lines';
-import {likelyCauses, seenCauses, type Problem} from './rankCauses';
-import {sceneOf, symptomsOf, type Situation} from './situation';
+import {byUrgency, likelyCauses, seenCauses, type Problem} from './rankCauses';
+import {openingPhase, sceneOf, symptomsOf, type Situation} from './situation';
 
 const keepWatching: Line[] = [
   {
+    on: indoors,
+    text: 'If an alarm has sounded or anyone feels ill, get out and call emergency services.',
+  },
+  {
     on: chimneyed,
-    text: 'Look for a bright fire, and hardly any smoke from the chimney.',
+    text: 'Compare with a healthy fire: bright, with hardly any smoke from the chimney.',
   },
   {
     on: pellet,
-    text: 'Look for a brisk yellow flame, with no pellets piling up.',
+    text: 'Compare with a healthy fire: brisk and yellow, with no pellets piling up.',
   },
-  {on: outdoors, text: 'Look for bright flames and thin smoke.'},
-  'If something still seems wrong, answer the questions to narrow it down.',
+  {
+    on: outdoors,
+    text: 'Compare with a healthy fire: bright flames and thin smoke.',
+  },
 ];
 
 /** The cure for a cold flue, a hotter fire, makes a blocked one worse. */
-const suspectBlockage: Line = {
-  on: indoors,
-  text: 'If smoke still won’t clear, suspect a blocked flue: let the fire die and call a chimney sweep.',
-};
+const suspectBlockage: Line[] = [
+  {
+    on: chimneyed,
+    text: 'If it is no better, suspect a blocked flue: let the fire die and call a chimney sweep.',
+  },
+  {
+    on: pellet,
+    text: 'If it happens again, have a chimney sweep check for a blocked flue.',
+  },
+];
 
 const outdoorCare: Line[] = [
   {
@@ -41,17 +54,24 @@ export function fixesFor(
   problem: Problem,
   units: Units,
 ): string[] {
-  const drawsBadly = problem.symptoms.some(
-    symptom => symptom === 'smoke_into_room' || symptom === 'weak_draw',
+  const smokes = problem.symptoms.includes('smoke_into_room');
+  const drawsBadly = smokes || problem.symptoms.includes('weak_draw');
+  const namesBlockage =
+    code === 'cold_flue' || (drawsBadly && code !== 'flue_blocked');
+  const scene = {hearth: hearthOf(problem), lit: true, units};
+  const fixes = linesFor(
+    [...causes[code].fixes, ...(namesBlockage ? suspectBlockage : [])],
+    scene,
   );
-  const lines = [...causes[code].fixes];
-  if (code === 'cold_flue' || (drawsBadly && code !== 'flue_blocked')) {
-    lines.push(suspectBlockage);
-  }
-  return linesFor(lines, {hearth: hearthOf(problem), lit: true, units});
+
+  const stopsFuel =
+    scene.hearth === 'pellet' || fixes.some(fix => fix.startsWith('Add no'));
+  return smokes && !stopsFuel
+    ? ['Add no fuel while smoke is coming in.', ...fixes]
+    : fixes;
 }
 
-/** The cause that the photo shows, or else the likeliest one for the symptoms. */
+/** The cause that the photo shows, or else the likeliest one for the most urgent symptom. */
 export function leadingCause(
   situation: Omit<Situation, 'units'>,
 ): {code: CauseCode; isSeen: boolean} | null {
@@ -59,8 +79,11 @@ export function leadingCause(
   if (seen) {
     return {code: seen, isSeen: true};
   }
-  const symptoms = symptomsOf(situation);
-  const [likeliest] = likelyCauses({...situation, symptoms});
+  const symptoms = byUrgency(symptomsOf(situation)).slice(0, 1);
+  const isFlueWarm = openingPhase(situation) !== 'lighting';
+  const likeliest = likelyCauses({...situation, symptoms}).find(
+    code => !(code === 'cold_flue' && isFlueWarm),
+  );
   return likeliest && symptoms.length > 0
     ? {code: likeliest, isSeen: false}
     : null;
@@ -79,9 +102,18 @@ export function diagnose(
   }
   const {title} = causes[cause.code];
   const problem = {...situation, symptoms: symptomsOf(situation)};
+  const mustEnd =
+    scene.lit &&
+    cause.code !== 'flue_blocked' &&
+    situation.safetyFlags.some(endsFire);
   return {
     diagnosis: cause.isSeen ? title : `Most likely, ${lowerFirst(title)}`,
     fixes: [
+      ...(mustEnd
+        ? [
+            'End this fire as the red warning says. The rest is for the next one.',
+          ]
+        : []),
       ...fixesFor(cause.code, problem, situation.units),
       ...linesFor(outdoorCare, scene),
     ],

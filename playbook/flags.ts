@@ -44,13 +44,6 @@ export function possibleFlag(code: HazardCode, scene: Scene): SafetyFlag {
   };
 }
 
-function fastBurnWarning(hearth: Hearth): WarningCode {
-  if (hearth === 'outdoor') {
-    return 'watch_spread';
-  }
-  return hearth === 'pellet' ? 'watch_hopper' : 'watch_chimney';
-}
-
 function thatApply(rules: [WarningCode, boolean][]): WarningCode[] {
   return rules.filter(([, applies]) => applies).map(([code]) => code);
 }
@@ -60,9 +53,13 @@ export function symptomWarnings(
   symptoms: Symptom[],
   hearth: Hearth,
 ): WarningCode[] {
+  const smokes = symptoms.includes('smoke_into_room');
+  const races = symptoms.includes('burns_too_fast');
   return thatApply([
-    ['watch_fumes', symptoms.includes('smoke_into_room')],
-    [fastBurnWarning(hearth), symptoms.includes('burns_too_fast')],
+    ['watch_fumes', smokes],
+    ['watch_hopper', hearth === 'pellet' && (smokes || races)],
+    ['watch_spread', hearth === 'outdoor' && races],
+    ['watch_chimney', hearth !== 'pellet' && hearth !== 'outdoor' && races],
   ]);
 }
 
@@ -79,6 +76,7 @@ export function ruleFlags(
   const fuelWarnings = thatApply([
     ['not_solid_fuel', looksLikeGas && !isKnown],
     ['maybe_gas', looksLikeGas && isKnown],
+    ['no_liquids', situation.symptoms.includes('wont_catch')],
     ['coal_grate_check', fuels.includes('coal') && openFires.includes(hearth)],
     ['coal_stove_check', fuels.includes('coal') && stoves.includes(hearth)],
     [
@@ -98,6 +96,14 @@ export function ruleFlags(
 /** A catch-all or foreign code can stand for several dangers, which only its words tell apart. */
 export function namesOneDanger(code: string): code is WarningCode {
   return isWarningCode(code) && code !== 'other';
+}
+
+export function endsFire({code, severity}: SafetyFlag): boolean {
+  return (
+    severity === 'high' &&
+    isWarningCode(code) &&
+    warnings[code].endsFire === true
+  );
 }
 
 function isSameDanger(a: SafetyFlag, b: SafetyFlag): boolean {

@@ -45,7 +45,7 @@ export function tidySummary(
 }
 
 const riskyInstructions = [
-  /\b(clos|shut|half|part|adjust|reduc|lower|throttl)[^.]*\bdamper/i,
+  /\b(clos|shut|half|part|adjust|reduc|lower|throttl)[^.]*\b(damper|flue)/i,
   /\bdamper[^.]*\b(clos|shut|half|part|down)/i,
   /\b(close|shut|block|cover|seal|tape)\b[^.,]*\b(vents|air|inlet|intake|joint)/i,
   /\b(minimal|minimum|choke|overnight|for the night)\b/i,
@@ -63,4 +63,10 @@ const riskyInstructions = [
  */
 export function soundsRisky(instruction: string): boolean {
   return riskyInstructions.some(pattern => pattern.test(instruction));
+}
+
+export function mentionsControls(instruction: string): boolean {
+  return /\b(dampers?|flue|vents?|air\w*|levers?|controls?)\b/i.test(
+    instruction,
+  );
 }

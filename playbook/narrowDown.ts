@@ -56,7 +56,7 @@ const dangerSigns: DangerSign[] = [
   {
     code: 'co_suspected',
     question:
-      'Has a CO alarm sounded, or does anyone have a headache or feel dizzy or sick?',
+      'Has a smoke or CO alarm sounded, or does anyone have a headache or feel dizzy or sick?',
     on: [...indoors, ...unknown],
   },
   {
@@ -74,7 +74,7 @@ const dangerSigns: DangerSign[] = [
   },
   {
     code: 'hopper_fire',
-    question: 'With the lid shut, is smoke coming from the hopper?',
+    question: 'With its lid shut, is the hopper smoking or unusually hot?',
     on: pellet,
   },
   {

@@ -1,11 +1,14 @@
 import {fuelsOnHand, type CompleteAnalysis} from '../models/analysis';
 import type {Symptom} from '../models/enums';
-import type {CauseCode} from './causes';
+import {causes, type CauseCode} from './causes';
 import {causeOrder} from './causes/order';
 import {hearthOf, hearthsBySetup, indoors, type FueledSetup} from './hearth';
 
 export type Problem = FueledSetup &
   Pick<CompleteAnalysis, 'symptoms' | 'causes'>;
+
+/** Keeps the questions few when every symptom has to be covered. */
+const CAUSES_PER_UNPICKED_SYMPTOM = 2;
 
 const mostUrgentFirst: Symptom[] = [
   'smoke_into_room',
@@ -44,10 +47,14 @@ export function likelyCauses(problem: Problem): CauseCode[] {
     hearths.push(hearthsBySetup[problem.setupType].coal);
   }
   const symptoms = symptomsToConsider(problem.symptoms);
+  const depth =
+    problem.symptoms.length > 0 ? Infinity : CAUSES_PER_UNPICKED_SYMPTOM;
   const codes = hearths
     .filter(hearth => hearth !== 'unknown')
     .flatMap(hearth =>
-      interleave(symptoms.map(symptom => causeOrder[hearth][symptom])),
+      interleave(
+        symptoms.map(symptom => causeOrder[hearth][symptom].slice(0, depth)),
+      ),
     );
   return [...new Set(codes)];
 }
@@ -65,7 +72,7 @@ export function mayBeBlocked(problem: Problem): boolean {
  */
 export function seenCauses(problem: Problem): CauseCode[] {
   const kindred = mostUrgentFirst.filter(symptom =>
-    problem.symptoms.some(
+    symptomsToConsider(problem.symptoms).some(
       picked => isAirStarved(picked) === isAirStarved(symptom),
     ),
   );
@@ -74,6 +81,6 @@ export function seenCauses(problem: Problem): CauseCode[] {
     possible.push('flue_blocked');
   }
   return [...new Set(problem.causes)].flatMap(seen =>
-    possible.filter(code => code === seen),
+    possible.filter(code => code === seen && causes[code].sign),
   );
 }

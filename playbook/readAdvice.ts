@@ -1,21 +1,20 @@
 import type {Advice, SafetyFlag} from '../models/advice';
-import type {Method} from '../models/enums';
+import type {Method, VentSetting} from '../models/enums';
 import type {AnalysisRequest} from '../models/request';
 import {parseResponse, type ParsedResponse} from '../models/response';
 import {clearEmergencies} from './emergencies';
-import {clearFlag, orderFlags, ruleFlags} from './flags';
+import {clearFlag, namesOneDanger, orderFlags, ruleFlags} from './flags';
 import {guidanceFor, type Guidance} from './guidance';
-import {isWarningCode} from './hazards';
 import {hearthOf, stoves, woodFires, type Hearth} from './hearth';
 import type {Scene} from './lines';
 import {chooseMethod} from './methods';
-import {soundsRisky, tidySummary} from './freeText';
+import {mentionsControls, soundsRisky, tidySummary} from './freeText';
 import {settleSetup} from './settleSetup';
 import {sceneOf, type Situation} from './situation';
 import {holdStep} from './steps';
 
 function withMessage(flag: SafetyFlag, scene: Scene): SafetyFlag {
-  const code = isWarningCode(flag.code) ? flag.code : 'unreadable';
+  const code = namesOneDanger(flag.code) ? flag.code : 'unreadable';
   return {...flag, message: flag.message || clearFlag(code, scene).message};
 }
 
@@ -26,41 +25,42 @@ function settleMethod(sent: Method, hearth: Hearth): Method {
     : chooseMethod(hearth, [sent]);
 }
 
+/** On a stove a service may choose half, or full air unless the fire is racing. */
+function settleVents(
+  sent: VentSetting | null,
+  own: VentSetting,
+  situation: Situation,
+): VentSetting {
+  const isRacing = situation.symptoms.includes('burns_too_fast');
+  const isHarmless = sent === 'half' || (sent === 'fully_open' && !isRacing);
+  return isHarmless && stoves.includes(hearthOf(situation)) ? sent : own;
+}
+
 /** Keeps the service's wording wherever it is present and breaks no rule. */
 function mergeGuidance(
   sent: ParsedResponse,
   own: Guidance,
   situation: Situation,
 ): Guidance {
-  // On a stove, half is never far wrong. Any other departure from the playbook can be.
-  const airVents =
-    sent.airVents === 'half' && stoves.includes(hearthOf(situation))
-      ? sent.airVents
-      : own.airVents;
-  if (sent.damper !== own.damper || sent.airVents !== airVents) {
-    return own;
-  }
-
+  const airVents = settleVents(sent.airVents, own.airVents, situation);
+  const isCorrected = sent.damper !== own.damper || sent.airVents !== airVents;
   const isUsable = (lines: string[]): boolean =>
-    lines.some(Boolean) && !lines.some(soundsRisky);
-  const hold = holdStep(situation);
+    lines.some(Boolean) &&
+    !lines.some(
+      line => soundsRisky(line) || (isCorrected && mentionsControls(line)),
+    );
+
+  const {steps, ventNote, diagnosis, fixes} = sent;
+  const keepsNote = !isCorrected && isUsable([ventNote]);
   const keepsSteps =
-    isUsable(sent.steps) && (!hold || sent.steps[0]?.startsWith(hold));
-  const {diagnosis, fixes} =
-    sent.diagnosis && !soundsRisky(sent.diagnosis) && isUsable(sent.fixes)
-      ? sent
-      : own;
+    isUsable(steps) && steps[0]?.startsWith(holdStep(situation) ?? '');
+  const keepsDiagnosis =
+    diagnosis !== null && isUsable(fixes) && !soundsRisky(diagnosis);
   return {
-    steps: keepsSteps ? sent.steps : own.steps,
-    damper: own.damper,
-    airVents,
-    ventNote: sent.ventNote,
-    ...(!isUsable([sent.ventNote]) && {
-      airVents: own.airVents,
-      ventNote: own.ventNote,
-    }),
-    diagnosis,
-    fixes,
+    ...own,
+    ...(keepsNote && {airVents, ventNote}),
+    ...(keepsSteps && {steps}),
+    ...(keepsDiagnosis && {diagnosis, fixes}),
   };
 }
 

@@ -5,7 +5,7 @@ const damperOpen = {damper: 'fully_open', airVents: 'not_applicable'} as const;
 export const fireplaceAirflow: PhaseTable = {
   lighting: {
     ...damperOpen,
-    note: 'The damper stays fully open from before lighting until the ash is cold. Air comes from the room, and from an outside air inlet if you have one to open.',
+    note: 'Air comes from the room, and the damper stays fully open until the ash is cold. Before you light, check that smoke from a match is drawn up the flue.',
     moveOn: 'Smoke goes straight up the flue, and the big logs have caught.',
   },
   burning: {

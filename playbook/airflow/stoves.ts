@@ -44,7 +44,7 @@ export const woodStoveAirflow: PhaseTable = {
   cold: {
     damper: 'fully_open',
     airVents: 'minimal',
-    note: 'Once the ash is cold, turn the air right down to stop drafts. Open it again before you light.',
+    note: 'Once the ash is cold, turn the air right down to stop drafts. Take ash straight outdoors in a lidded metal can: buried embers make carbon monoxide for days.',
     moveOn: null,
   },
 };

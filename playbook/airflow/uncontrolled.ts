@@ -36,12 +36,12 @@ export const pelletAirflow: PhaseTable = {
 export const outdoorAirflow: PhaseTable = {
   lighting: {
     ...noControls,
-    note: 'The gaps in the wood are the air control. Stack it loosely, and light it with the breeze at your back.',
+    note: 'The gaps in the wood are the air control. Stack it loosely and clear of any stones, which can burst when hot.',
     moveOn: 'The kindling burns hard, and the first logs have caught.',
   },
   burning: {
     ...noControls,
-    note: 'The gaps in the wood are the air control: wider for more flame, closer for a slower burn.',
+    note: 'The gaps in the wood are the air control: wider for more flame, closer for a slower burn. Keep stones out of the coals, where they can burst.',
     moveOn: 'The flames are low over a bed of glowing coals.',
   },
   reloading: {

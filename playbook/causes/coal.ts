@@ -7,6 +7,21 @@ const airFromBelow: Line = {
 };
 
 export const coalCauses = {
+  cool_base: {
+    title: 'The coal has no hot base',
+    question:
+      'Did the coal go on before there was a glowing bed of wood embers?',
+    fixes: [
+      airFromBelow,
+      'If it has gone out, start again on a clear grate with plenty of kindling.',
+      'Add a few lumps only once the wood glows, then build up in thin layers.',
+      {
+        on: ['coal_grate'],
+        text: 'Use coal sold for open fires: anthracite needs more air from below.',
+      },
+    ],
+    guideId: 'coal',
+  },
   coal_smothered: {
     sign: 'fresh black coal covers the whole fire',
     title: 'Too much coal went on too soon',
@@ -28,7 +43,14 @@ export const coalCauses = {
     question: 'Is the grate packed with ash, or the ash pan full?',
     fixes: [
       airFromBelow,
-      'Wait for the fire to brighten, then shake or poke the grate gently.',
+      {
+        on: ['coal_stove'],
+        text: 'Wait for the fire to brighten, then shake the grate gently.',
+      },
+      {
+        on: ['coal_grate'],
+        text: 'Poke the ash through the bars, gently and from below.',
+      },
       'Empty the ash pan daily, into a lidded metal can outdoors.',
     ],
     guideId: 'coal',

@@ -7,7 +7,7 @@ export const draftCauses = {
     sign: 'debris, a nest or fallen soot in the flue or firebox',
     title: 'The flue may be blocked',
     question:
-      'Is this new or getting worse, or is the flue unswept since last season?',
+      'Has it begun to draw badly even when hot, or is this the first fire in months?',
     fixes: [
       {
         on: chimneyed,
@@ -22,9 +22,9 @@ export const draftCauses = {
   damper_shut: {
     sign: 'smoke pours from the whole opening, or the damper plate is shut',
     title: 'The damper is not fully open',
-    question: 'Is a damper shut, or stopping short of fully open?',
+    question: 'Is there a damper that could be shut, or only partly open?',
     fixes: [
-      'Wearing a heatproof glove, open the damper fully.',
+      'Wearing a heatproof glove, open the damper until it stops. A crank can take dozens of turns.',
       openWindow,
       'If it sticks, add no fuel and have a chimney sweep free it.',
     ],
@@ -39,8 +39,8 @@ export const draftCauses = {
       {on: openFires, text: 'Check that the damper is fully open.'},
       {on: stoves, text: 'Open the air and any damper, and latch the door.'},
       openWindow,
-      'Once smoke rises, feed it only thin, dry kindling until it draws well.',
-      'Next time, warm the flue first with a lit roll of newspaper.',
+      'Add no wood or paper until the smoke is going up the flue.',
+      'Next time, with the ash cold, first aim a hair dryer up the flue for two minutes.',
     ],
     guideId: 'cold-flue',
   },
@@ -76,6 +76,18 @@ export const draftCauses = {
     ],
     guideId: 'smoky-fireplace',
   },
+  fading_draft: {
+    title: 'The draft fails as the fire dies',
+    question:
+      'Is it worst as the fire dies down, or does the smell linger for days?',
+    fixes: [
+      'Leave any damper and vents fully open until the ash is cold.',
+      openWindow,
+      'Test your CO alarm before anyone sleeps in the house.',
+      'Have a chimney sweep check the flue’s size and draft before the next fire.',
+    ],
+    guideId: 'carbon-monoxide',
+  },
   second_flue: {
     title: 'Another flue draws the smoke back in',
     question: 'Does the smoke or smell come from another, unlit fireplace?',
@@ -89,10 +101,10 @@ export const draftCauses = {
   big_opening: {
     sign: 'a tall fireplace opening with old soot above it',
     title: 'The opening is too large for the flue',
-    question: 'Has it always smoked, even with a hot fire and dry fuel?',
+    question: 'Has it always smoked, or is there old soot above the opening?',
     fixes: [
       'Keep the fire small and against the back wall.',
-      'Ask a chimney sweep to measure the flue and fit a smoke guard.',
+      'Ask a chimney sweep to measure the flue and fit a metal smoke guard.',
     ],
     guideId: 'smoky-fireplace',
   },

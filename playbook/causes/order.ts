@@ -4,10 +4,20 @@ import type {CauseCode} from '.';
 
 type Order = Record<Symptom, CauseCode[]>;
 
-const weakDraw: CauseCode[] = [
-  'cold_flue',
+const weakOpenFire: CauseCode[] = [
   'damper_shut',
+  'cold_flue',
   'house_suction',
+  'mild_weather',
+  'downdraft',
+  'poor_chimney',
+];
+
+const weakStove: CauseCode[] = [
+  'cold_flue',
+  'house_suction',
+  'air_low',
+  'damper_shut',
   'mild_weather',
   'downdraft',
   'poor_chimney',
@@ -20,6 +30,7 @@ const smokyOpenFire: CauseCode[] = [
   'fire_forward',
   'wet_wood',
   'downdraft',
+  'fading_draft',
   'second_flue',
   'mild_weather',
   'big_opening',
@@ -27,12 +38,13 @@ const smokyOpenFire: CauseCode[] = [
 
 const smokyStove: CauseCode[] = [
   'cold_flue',
+  'house_suction',
   'damper_shut',
   'back_puffing',
-  'house_suction',
   'door_rush',
   'wet_wood',
   'downdraft',
+  'fading_draft',
   'second_flue',
   'mild_weather',
   'poor_chimney',
@@ -69,7 +81,7 @@ const woodStove: Order = {
     'house_suction',
     'poor_chimney',
   ],
-  weak_draw: weakDraw,
+  weak_draw: weakStove,
 };
 
 /** The causes of each symptom, likeliest first. A blocked flue is asked about before them all. */
@@ -79,11 +91,12 @@ export const causeOrder: Record<Exclude<Hearth, 'unknown'>, Order> = {
     wont_catch: ['wet_wood', 'no_kindling', 'packed_tight', 'cold_flue'],
     burns_too_fast: ['small_wood'],
     smoldering: ['wet_wood', 'lone_log', 'packed_tight'],
-    weak_draw: weakDraw,
+    weak_draw: weakOpenFire,
   },
   coal_grate: {
     smoke_into_room: withoutWood(smokyOpenFire),
     wont_catch: [
+      'cool_base',
       'coal_smothered',
       'grate_clogged',
       'thin_bed',
@@ -92,13 +105,14 @@ export const causeOrder: Record<Exclude<Hearth, 'unknown'>, Order> = {
     ],
     burns_too_fast: ['coal_heaped'],
     smoldering: ['grate_clogged', 'coal_smothered', 'thin_bed', 'not_for_coal'],
-    weak_draw: weakDraw,
+    weak_draw: weakOpenFire,
   },
   stove: woodStove,
   insert: woodStove,
   coal_stove: {
     smoke_into_room: withoutWood(smokyStove),
     wont_catch: [
+      'cool_base',
       'coal_smothered',
       'grate_clogged',
       'air_low',
@@ -115,7 +129,7 @@ export const causeOrder: Record<Exclude<Hearth, 'unknown'>, Order> = {
       'not_for_coal',
       'mild_weather',
     ],
-    weak_draw: weakDraw,
+    weak_draw: weakStove,
   },
   pellet: {
     smoke_into_room: [

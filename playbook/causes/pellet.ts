@@ -23,8 +23,8 @@ export const pelletCauses = {
     question: 'Does the burn pot stay empty after you press start?',
     fixes: [
       ...shutDownAndClean,
-      'Check that the hopper has pellets, and that its lid and the door are latched.',
-      'Restart once. If nothing drops, call a stove technician.',
+      'Check that the hopper holds dry, firm pellets, and that its lid and the door are latched.',
+      'Restart once. If nothing drops, call a stove technician, and never bridge a switch.',
     ],
     guideId: 'pellet-stove',
   },

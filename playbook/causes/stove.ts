@@ -86,13 +86,13 @@ export const stoveCauses = {
     guideId: 'clean-stove',
   },
   catalyst: {
-    title: 'The catalyst has stalled',
-    question:
-      'Does the stove have a catalyst gauge that reads below its active zone?',
+    title: 'The catalyst may not be hot enough',
+    question: 'Do the flames fade when you shut a catalytic bypass?',
     fixes: [
-      'Open the bypass and the air control.',
-      'Shut the bypass only once the gauge is in its active zone, about {500 °F|260 °C}.',
-      'If it stalls again, have the catalyst cleaned or replaced.',
+      'Read the catalyst’s own gauge. In its active zone, few or no flames are normal.',
+      'Below about {500 °F|260 °C} there, open the bypass and the air until it recovers.',
+      'Keep the bypass fully open or fully shut, never in between.',
+      'If it keeps stalling on dry wood, have the catalyst checked.',
     ],
     guideId: 'clean-stove',
   },

@@ -12,12 +12,16 @@ export const woodCauses = {
   wet_wood: {
     sign: 'logs steam, bubble at the ends or blacken with little flame',
     title: 'The wood is too wet',
-    question: 'Does the wood hiss, bubble at the ends or feel heavy?',
+    question: 'Is the wood hissing, rained on, or split less than a year ago?',
     fixes: [
       airBeforeDoor,
-      'Add dry kindling and thin, dry splits, and no more of this wood.',
-      'Test a freshly split log with a moisture meter: aim for under 20%.',
-      'Stack the wet wood off the ground, top covered, for next season.',
+      'Switch to dry kindling and thin, dry splits.',
+      {
+        on: woodStoves,
+        text: 'Dry wood burns much hotter, so be ready to turn down sooner.',
+      },
+      'Test a fresh split with a moisture meter: aim for under 20%.',
+      'Stack wetter wood off the ground, with only its top covered.',
     ],
     guideId: 'dry-wood',
   },

@@ -56,9 +56,9 @@ export const applianceHazards = {
   flue_blocked: {
     sign: 'a nest, debris, a draft plug or a clogged cap in the flue',
     severity: 'high',
+    endsFire: true,
     headline: 'The flue is blocked.',
-    check:
-      'Check whether the flue is blocked, as it may be when smoke won’t rise.',
+    check: 'Check whether the flue is blocked, with no smoke leaving its top.',
     action: [
       ...stopTheFire,
       'Have a chimney sweep clear it before the next fire.',
@@ -69,6 +69,7 @@ export const applianceHazards = {
   pipe_damaged: {
     sign: 'a stovepipe that is loose, holed, rusted through or missing',
     severity: 'high',
+    endsFire: true,
     headline: 'The flue pipe can leak fumes and sparks.',
     check: 'Check whether the flue pipe is loose, holed or rusted through.',
     action: [
@@ -80,6 +81,7 @@ export const applianceHazards = {
   cracked: {
     sign: 'cracked door glass, a split stove body or a broken firebox wall',
     severity: 'high',
+    endsFire: true,
     headline: 'The glass or firebox is cracked.',
     check: 'Check whether the glass or firebox is cracked.',
     action: [...stopTheFire, 'Have it repaired before the next fire.'],
@@ -191,11 +193,11 @@ export const applianceHazards = {
     action: [
       {
         on: indoorWoodFires,
-        text: 'Once it is cold, clear all but {1 in|2.5 cm}.',
+        text: 'Clear all but {1 in|2.5 cm} once it is cold.',
       },
       {
         on: [...coalFires, ...pellet, ...outdoors],
-        text: 'Once it is cold, clear it out.',
+        text: 'Clear it out once it is cold.',
       },
       'Keep ash outdoors in a lidded metal can.',
     ],

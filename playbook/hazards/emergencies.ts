@@ -8,8 +8,7 @@ export const emergencyHazards = {
     sign: 'flames or a stream of sparks from the chimney top, or fire inside the flue',
     severity: 'high',
     headline: 'The chimney is on fire.',
-    check:
-      'Check for a chimney fire: a roar in the flue, or flames at its top.',
+    check: 'Check whether the chimney roars or has flames at its top.',
     action: [getOut],
     guideId: 'chimney-fires',
   },
@@ -18,7 +17,7 @@ export const emergencyHazards = {
     severity: 'high',
     headline: 'There are signs of carbon monoxide.',
     check:
-      'Check whether a CO alarm is sounding, or anyone has a headache or feels dizzy or sick.',
+      'Check whether an alarm has sounded, or anyone has a headache or feels dizzy or sick.',
     action: ['Get everyone into fresh air and call emergency services.'],
     guideId: 'carbon-monoxide',
   },

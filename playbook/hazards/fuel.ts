@@ -8,7 +8,7 @@ import {
   unknown,
   woodFires,
 } from '../hearth';
-import {stopTheFire, type Hazard} from './hazard';
+import type {Hazard} from './hazard';
 
 export const fuelHazards = {
   liquid_fuel: {
@@ -46,6 +46,7 @@ export const fuelHazards = {
   unvented: {
     sign: 'barbecue charcoal, a grill or a fire pit used inside a room, garage or tent',
     severity: 'high',
+    endsFire: true,
     headline: 'Burning this inside makes deadly carbon monoxide.',
     check: 'Check whether charcoal or an outdoor burner is being used inside.',
     action: [
@@ -100,6 +101,25 @@ export const fuelHazards = {
       },
     ],
     guideId: null,
+  },
+  wax_log: {
+    sign: 'a wrapped or wax firelog in or beside a closed stove',
+    severity: 'medium',
+    headline: 'Wax firelogs can overheat a closed stove.',
+    check: 'Check whether the firelogs contain wax.',
+    action: [
+      {
+        on: stoves,
+        lit: true,
+        text: 'Add no more, don’t poke it, and stay until it has burned away.',
+      },
+      {
+        on: stoves,
+        lit: false,
+        text: 'Leave them out, and burn plain, dry wood.',
+      },
+    ],
+    guideId: 'dry-wood',
   },
   wet_wood: {
     sign: 'logs that are green, soaked or moldy',

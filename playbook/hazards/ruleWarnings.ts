@@ -77,7 +77,7 @@ export const ruleWarnings = {
   },
   watch_hopper: {
     severity: 'medium',
-    headline: 'A racing fire can reach the hopper.',
+    headline: 'Fire can creep back into the hopper.',
     action: [
       'If the hopper smokes or any metal glows, press off, get everyone out and call the fire department.',
     ],
@@ -92,6 +92,12 @@ export const ruleWarnings = {
     ],
     guideId: 'outdoor-fires',
     leadsTo: 'fire_escaped',
+  },
+  no_liquids: {
+    severity: 'medium',
+    headline: 'Never use gasoline, lighter fluid or alcohol.',
+    action: ['A hidden ember can send flame back to your hand.'],
+    guideId: null,
   },
   unreadable: {
     severity: 'high',

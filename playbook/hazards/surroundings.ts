@@ -49,6 +49,7 @@ export const surroundingHazards = {
   bad_site: {
     sign: 'a fire pit or campfire on a wooden deck, under a roof or branches, or beside a building or fence',
     severity: 'high',
+    endsFire: true,
     headline: 'A fire in this spot can spread.',
     check:
       'Check whether the fire is on a deck, under cover or near a building.',
@@ -75,6 +76,7 @@ export const surroundingHazards = {
   high_wind: {
     sign: 'wind lays outdoor flames flat or carries sparks away',
     severity: 'high',
+    endsFire: true,
     headline: 'It is too windy for a fire.',
     check: 'Check whether the wind is strong enough to carry sparks.',
     action: [...stopTheFire, 'Wait for wind under {10 mph|16 km/h}.'],
@@ -107,6 +109,25 @@ export const surroundingHazards = {
       },
     ],
     guideId: 'clearances',
+  },
+  hot_stones: {
+    sign: 'wet or river stones around an outdoor fire, or any stone in its coals',
+    severity: 'medium',
+    headline: 'Stones that hold water can burst in the heat.',
+    check: 'Check whether any stone is damp or touches the coals.',
+    action: [
+      {
+        on: outdoors,
+        lit: true,
+        text: 'Add no fuel, and keep everyone well back until they cool.',
+      },
+      {
+        on: outdoors,
+        lit: false,
+        text: 'Move them away, or use a metal ring instead.',
+      },
+    ],
+    guideId: 'outdoor-fires',
   },
   other: {
     sign: 'any other danger to life or property',

@@ -1,11 +1,18 @@
 import {fuelsOnHand} from '../../models/analysis';
 import type {FuelType, Method} from '../../models/enums';
 import {pelletShutdown} from '../causes/cause';
+import {endsFire} from '../flags';
 import {coalFires, hearthOf, woodStoves, type Hearth} from '../hearth';
 import {linesFor, type Line} from '../lines';
 import {seenCauses} from '../rankCauses';
 import {isAlight, sceneOf, symptomsOf, type Situation} from '../situation';
-import {coalRoutine, pelletRoutine, tinderFrom, woodRoutine} from './routines';
+import {
+  coalRoutine,
+  gasCheck,
+  pelletRoutine,
+  tinderFrom,
+  woodRoutine,
+} from './routines';
 
 const MAX_STEPS = 7;
 
@@ -16,21 +23,24 @@ function fuelName(hearth: Hearth): string {
   return coalFires.includes(hearth) ? 'coal' : 'wood';
 }
 
+function mayBeGas({safetyFlags}: Situation): boolean {
+  return safetyFlags.some(({code}) => code === 'maybe_gas');
+}
+
 /** Several rules each claim step 1, so they share it. */
 export function holdStep(situation: Situation): string | null {
   const {safetyFlags} = situation;
   const hearth = hearthOf(situation);
   const conditions = [];
+  const isUnlit = !isAlight(situation);
   if (
-    !isAlight(situation) &&
-    safetyFlags.some(flag => flag.severity === 'high')
+    safetyFlags.some(
+      flag => endsFire(flag) || (isUnlit && flag.severity === 'high'),
+    )
   ) {
     conditions.push('every red warning is dealt with');
   }
-  if (
-    hearth === 'coal_stove' ||
-    safetyFlags.some(flag => flag.code === 'maybe_gas')
-  ) {
+  if (hearth === 'coal_stove' || mayBeGas(situation)) {
     conditions.push(
       `the rating plate or a sweep confirms that it takes ${fuelName(hearth)}`,
     );
@@ -57,7 +67,7 @@ function missingFuelStep(hearth: Hearth, fuels: FuelType[]): string | null {
   if (missing.length === 0) {
     return null;
   }
-  return `Fetch ${missing.join(', ').replace(/, (?=[^,]*$)/, ' and ')}.`;
+  return `Gather ${missing.join(', ').replace(/, (?=[^,]*$)/, ' and ')}.`;
 }
 
 function preparationStep(situation: Situation): string | null {
@@ -82,11 +92,14 @@ function routineFor(situation: Situation, method: Method): Line[] {
 }
 
 export function stepsFor(situation: Situation, method: Method): string[] {
-  const routine = linesFor(routineFor(situation, method), sceneOf(situation));
-  const first = [holdStep(situation), preparationStep(situation)].filter(
-    step => step !== null,
-  );
-  return first.length + routine.length > MAX_STEPS
-    ? [first.join(' '), ...routine]
-    : [...first, ...routine];
+  const scene = sceneOf(situation);
+  const steps = [
+    holdStep(situation),
+    ...(mayBeGas(situation) ? [] : linesFor([gasCheck], scene)),
+    preparationStep(situation),
+    ...linesFor(routineFor(situation, method), scene),
+  ].filter(step => step !== null);
+  return steps.length > MAX_STEPS
+    ? [steps.slice(0, 2).join(' '), ...steps.slice(2)]
+    : steps;
 }

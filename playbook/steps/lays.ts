@@ -19,7 +19,7 @@ export function layingSteps(method: Method, tinder: string): Line[] {
       return [
         {
           on: woodStoves,
-          text: 'Lay two logs on the firebox floor, a hand apart.',
+          text: 'Lay two logs on the firebox floor, a hand apart. Use no wax logs.',
         },
         {
           on: ['fireplace'],
@@ -39,7 +39,7 @@ export function layingSteps(method: Method, tinder: string): Line[] {
       return [
         {
           on: woodStoves,
-          text: 'Lay the largest logs on the firebox floor, a finger apart.',
+          text: 'Lay the largest logs on the firebox floor, a finger apart. Use no wax logs.',
         },
         {
           on: ['fireplace'],

@@ -16,7 +16,13 @@ export function tinderFrom(fuels: FuelType[]): Tinder {
 
 const openDamper: Line = {
   on: openFires,
-  text: 'Open the damper fully, and check by flashlight that the flue is clear.',
+  text: 'Open the damper fully, and look up with a flashlight to be sure.',
+};
+
+/** Real logs can hide a burner from the camera, so every open fireplace gets this check. */
+export const gasCheck: Line = {
+  on: openFires,
+  text: 'Look for a gas burner, and stop if you find one.',
 };
 
 export function woodRoutine(method: Method, {toLay, toLight}: Tinder): Line[] {
