@@ -3,9 +3,6 @@ import type {Guide, GuideId} from './guide';
 import {searchWords} from './searchText';
 import {inUnits} from './units';
 
-const PASSAGE_WORDS = 16;
-const WORDS_BEFORE_MATCH = 6;
-
 interface Sentence {
   text: string;
   terms: string[];
@@ -96,28 +93,17 @@ function mentionsOf(wanted: string[], sentences: Sentence[]): Sentence[] {
   return sentences.filter(({terms}) => countFound(wanted, terms) > 0);
 }
 
-/** The sentence that holds most of the query, cut to the part around its first match. */
+/**
+ * The sentence that holds most of the query. It is shown whole, since a cut
+ * could drop its "Never".
+ */
 function passageOf(wanted: string[], mentions: Sentence[]): PassageWord[] {
   const fullest = mentions.reduce((best, next) =>
     countFound(wanted, next.terms) > countFound(wanted, best.terms)
       ? next
       : best,
   );
-  const words = fullest.text
+  return fullest.text
     .split(' ')
     .map(text => ({text, isMatch: countFound(wanted, termsOf(text)) > 0}));
-
-  const firstMatch = words.findIndex(word => word.isMatch);
-  const latestStart = words.length - PASSAGE_WORDS;
-  const start = Math.max(
-    0,
-    Math.min(firstMatch - WORDS_BEFORE_MATCH, latestStart),
-  );
-  const ellipsis = {text: '…', isMatch: false};
-
-  return [
-    ...(start > 0 ? [ellipsis] : []),
-    ...words.slice(start, start + PASSAGE_WORDS),
-    ...(start < latestStart ? [ellipsis] : []),
-  ];
 }

@@ -21,7 +21,7 @@ const guides: Pick<Guide, 'id' | 'title' | 'body'>[] = [
   {
     id: 'chimney-fires',
     title: 'Chimney fires',
-    body: `${'very '.repeat(20)}sticky tar${' indeed'.repeat(20)}.`,
+    body: 'Never put water in a stove or flue, carry burning logs out or try to burn off the tar.',
   },
 ];
 
@@ -99,6 +99,6 @@ test('the passage marks the words that match', () => {
   expect(marked?.map(word => word.text)).toEqual(['cold', 'ash.']);
 });
 
-test('a long sentence is cut to the words around the match', () => {
-  expect(passageFor('tar')).toMatch(/^… (very ){5}sticky tar( indeed){9} …$/);
+test('a long warning keeps its "Never"', () => {
+  expect(passageFor('tar')).toMatch(/^Never put water .* the tar\.$/);
 });
