@@ -33,6 +33,14 @@ function hazardFlags({hazards}: Observation, scene: Scene): SafetyFlag[] {
     }));
 }
 
+/** A grill or pit burning indoors is an emergency before any alarm has sounded. */
+function fumesFlags({hazards}: Observation, scene: Scene): SafetyFlag[] {
+  const isUnvented = hazards.some(
+    ({code, certainty}) => code === 'unvented' && certainty === 'clear',
+  );
+  return isUnvented && scene.lit ? [clearFlag('co_suspected', scene)] : [];
+}
+
 /** A clear hazard that is also a cause, such as a blocked flue, leads even if the model left it out. */
 function causesInPhoto({hazards, causes}: Observation): string[] {
   const clear = hazards.filter(({certainty}) => certainty === 'clear');
@@ -56,11 +64,12 @@ export function advise(
 
   const safetyFlags = orderFlags([
     ...hazardFlags(observation, scene),
+    ...fumesFlags(observation, scene),
     ...ruleFlags(known),
   ]);
   const causes =
     request.mode === 'diagnose'
-      ? seenCauses({...known, causes: causesInPhoto(observation)})
+      ? seenCauses({...known, safetyFlags, causes: causesInPhoto(observation)})
       : [];
   const method = chooseMethod(scene.hearth, [
     request.hints?.method,

@@ -1,11 +1,17 @@
 import type {Advice} from '../models/advice';
 import type {Units} from '../models/enums';
 import {causes, type CauseCode} from './causes';
-import {endsFire} from './flags';
 import {chimneyed, hearthOf, indoors, outdoors, pellet} from './hearth';
+import {holdFixes} from './holds';
 import {linesFor, lowerFirst, type Line} from './lines';
-import {byUrgency, likelyCauses, seenCauses, type Problem} from './rankCauses';
-import {openingPhase, sceneOf, symptomsOf, type Situation} from './situation';
+import {byUrgency, likelyCauses, seenCauses} from './rankCauses';
+import {
+  openingPhase,
+  sceneOf,
+  symptomsOf,
+  type Problem,
+  type Situation,
+} from './situation';
 
 const keepWatching: Line[] = [
   {
@@ -41,7 +47,7 @@ const suspectBlockage: Line[] = [
 const outdoorCare: Line[] = [
   {
     on: outdoors,
-    text: 'Keep water at hand, and buildings {25 ft|7.7 m} away ({15 ft|4.6 m} for a portable pit).',
+    text: 'Have water at hand, and burn {25 ft|7.7 m} from buildings ({15 ft|4.6 m} for a portable pit).',
   },
   {
     on: outdoors,
@@ -54,21 +60,30 @@ export function fixesFor(
   problem: Problem,
   units: Units,
 ): string[] {
-  const smokes = problem.symptoms.includes('smoke_into_room');
-  const drawsBadly = smokes || problem.symptoms.includes('weak_draw');
-  const namesBlockage =
-    code === 'cold_flue' || (drawsBadly && code !== 'flue_blocked');
+  const symptoms = symptomsOf(problem);
+  const smokes = symptoms.includes('smoke_into_room');
   const scene = {hearth: hearthOf(problem), lit: true, units};
-  const fixes = linesFor(
-    [...causes[code].fixes, ...(namesBlockage ? suspectBlockage : [])],
-    scene,
-  );
+  const ownFixes = linesFor(causes[code].fixes, scene);
+  // These already end the fire and call for a sweep.
+  if (code === 'flue_blocked') {
+    return ownFixes;
+  }
 
+  const holds = holdFixes(problem);
   const stopsFuel =
-    scene.hearth === 'pellet' || fixes.some(fix => fix.startsWith('Add no'));
-  return smokes && !stopsFuel
-    ? ['Add no fuel while smoke is coming in.', ...fixes]
-    : fixes;
+    scene.hearth === 'pellet' ||
+    [...holds, ...ownFixes].some(fix => fix.startsWith('Add no'));
+  const drawsBadly =
+    smokes || symptoms.includes('weak_draw') || code === 'cold_flue';
+  return [
+    ...holds,
+    ...(smokes && !stopsFuel
+      ? ['Add no fuel until smoke has stopped coming in.']
+      : []),
+    ...ownFixes,
+    ...(drawsBadly ? linesFor(suspectBlockage, scene) : []),
+    ...linesFor(outdoorCare, scene),
+  ];
 }
 
 /** The cause that the photo shows, or else the likeliest one for the most urgent symptom. */
@@ -81,7 +96,7 @@ export function leadingCause(
   }
   const symptoms = byUrgency(symptomsOf(situation)).slice(0, 1);
   const isFlueWarm = openingPhase(situation) !== 'lighting';
-  const likeliest = likelyCauses({...situation, symptoms}).find(
+  const likeliest = likelyCauses(situation, symptoms).find(
     code => !(code === 'cold_flue' && isFlueWarm),
   );
   return likeliest && symptoms.length > 0
@@ -92,30 +107,16 @@ export function leadingCause(
 export function diagnose(
   situation: Situation,
 ): Pick<Advice, 'diagnosis' | 'fixes'> {
-  const scene = sceneOf(situation);
   const cause = leadingCause(situation);
   if (!cause) {
     return {
       diagnosis: 'The photo shows no clear cause',
-      fixes: linesFor([...keepWatching, ...outdoorCare], scene),
+      fixes: linesFor([...keepWatching, ...outdoorCare], sceneOf(situation)),
     };
   }
   const {title} = causes[cause.code];
-  const problem = {...situation, symptoms: symptomsOf(situation)};
-  const mustEnd =
-    scene.lit &&
-    cause.code !== 'flue_blocked' &&
-    situation.safetyFlags.some(endsFire);
   return {
     diagnosis: cause.isSeen ? title : `Most likely, ${lowerFirst(title)}`,
-    fixes: [
-      ...(mustEnd
-        ? [
-            'End this fire as the red warning says. The rest is for the next one.',
-          ]
-        : []),
-      ...fixesFor(cause.code, problem, situation.units),
-      ...linesFor(outdoorCare, scene),
-    ],
+    fixes: fixesFor(cause.code, situation, situation.units),
   };
 }

@@ -4,7 +4,7 @@ import type {GuideId} from '../models/guide';
 import {inUnits} from '../models/units';
 import {isWarningCode, warnings} from './hazards';
 
-export interface EmergencyPlan {
+interface EmergencyPlan {
   title: string;
   signs: string;
   steps: string[];
@@ -19,7 +19,7 @@ const plans: Record<EmergencyType, EmergencyPlan> = {
       'Roaring or loud cracking in the flue, or flames, sparks or dense smoke at its top.',
     steps: [
       'Get everyone out of the house.',
-      'If a stove is on your way and you can get near it, shut its door and air controls.',
+      'Only if you pass a stove on your way out, shut its door and air controls.',
       'Call the fire department from outside, and stay out.',
       'Light nothing until a chimney sweep has inspected the flue.',
     ],
@@ -52,7 +52,7 @@ const plans: Record<EmergencyType, EmergencyPlan> = {
     signs: 'The stove or its pipe glows, roars or bangs.',
     steps: [
       'Send everyone else outside. If the flue roars, go too and call the fire department.',
-      'If you can get near it, shut the door, ash door and air controls with a gloved hand.',
+      'Add no fuel. If you can get near, use a glove to shut every door and air control.',
       'On a pellet stove, press off and leave it plugged in.',
       'Some flame will remain. If it is no calmer in a few minutes, get out and call.',
       'Have the stove and flue inspected before the next fire.',
@@ -66,11 +66,11 @@ const plans: Record<EmergencyType, EmergencyPlan> = {
   },
   fire_escaped: {
     title: 'Escaped fire',
-    signs: 'Grass, a deck or anything else outside the fire is burning.',
+    signs: 'Grass, a deck, a rug or anything else outside the fire is burning.',
     steps: [
-      'Get everyone away: out of the building, and not uphill or downwind.',
+      'Get everyone out and away. Outdoors, avoid going uphill or downwind.',
       'Call the fire department at once.',
-      'Use water only on a very small patch, with a clear way out behind you.',
+      'Douse it yourself only if it is tiny and your escape route is behind you.',
       'Wait well away, and show the crew where it is.',
     ],
     never: [
@@ -81,10 +81,11 @@ const plans: Record<EmergencyType, EmergencyPlan> = {
   },
   hopper_fire: {
     title: 'Smoke from a pellet hopper',
-    signs: 'Smoke, strong heat or a glow where the pellets are stored.',
+    signs:
+      'Smoke or its smell, strong heat or a glow where the pellets are stored.',
     steps: [
       'Get everyone out of the house.',
-      'If the stove is on your way, press off.',
+      'Only if you pass the stove on your way out, press off.',
       'Call the fire department from outside, and stay out.',
       'Have a stove technician inspect it before it runs again.',
     ],

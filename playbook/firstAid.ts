@@ -65,7 +65,7 @@ const dryKindling: Line[] = [
   {on: stoves, text: 'Then feed it thin, dry kindling, and never a liquid.'},
   {
     on: unknown,
-    text: 'On an open fire, add thin, dry kindling, and never a liquid.',
+    text: 'On an open wood fire, add thin, dry kindling, and never a liquid.',
   },
 ];
 const starvedFire = [

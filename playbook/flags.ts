@@ -98,14 +98,6 @@ export function namesOneDanger(code: string): code is WarningCode {
   return isWarningCode(code) && code !== 'other';
 }
 
-export function endsFire({code, severity}: SafetyFlag): boolean {
-  return (
-    severity === 'high' &&
-    isWarningCode(code) &&
-    warnings[code].endsFire === true
-  );
-}
-
 function isSameDanger(a: SafetyFlag, b: SafetyFlag): boolean {
   return (
     a.code === b.code &&

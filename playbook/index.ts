@@ -18,6 +18,10 @@ export {
   observationSchema,
   type Observation,
 } from './observation';
-export type {Problem} from './rankCauses';
 export {readAdvice} from './readAdvice';
-export {isAlight, needsSetupConfirmation, openingPhase} from './situation';
+export {
+  isAlight,
+  needsSetupConfirmation,
+  openingPhase,
+  type Problem,
+} from './situation';

@@ -11,6 +11,7 @@ import {
   chimneyed,
   hearthOf,
   indoors,
+  openFires,
   outdoors,
   pellet,
   stoves,
@@ -23,8 +24,8 @@ import {
   mayBeBlocked,
   seenCauses,
   symptomsToConsider,
-  type Problem,
 } from './rankCauses';
+import {symptomsOf, type Problem} from './situation';
 
 export type NarrowStep =
   | {
@@ -74,7 +75,8 @@ const dangerSigns: DangerSign[] = [
   },
   {
     code: 'hopper_fire',
-    question: 'With its lid shut, is the hopper smoking or unusually hot?',
+    question:
+      'With its lid shut, is the hopper unusually hot, or can you see or smell smoke there?',
     on: pellet,
   },
   {
@@ -113,7 +115,7 @@ const getHelp: Line[] = [
 ];
 
 function dangersToAsk(problem: Problem): DangerSign[] {
-  const considered = symptomsToConsider(problem.symptoms);
+  const considered = symptomsToConsider(problem);
   return dangerSigns.filter(
     ({on, symptoms = considered}) =>
       on.includes(hearthOf(problem)) &&
@@ -123,8 +125,17 @@ function dangersToAsk(problem: Problem): DangerSign[] {
 
 function causesToAsk(problem: Problem): CauseCode[] {
   const blockage: CauseCode[] = mayBeBlocked(problem) ? ['flue_blocked'] : [];
+  // Real logs can hide a gas fire from the camera, and most fixes would feed it more.
+  const gas: CauseCode[] = openFires.includes(hearthOf(problem))
+    ? ['gas_fireplace']
+    : [];
   return [
-    ...new Set([...blockage, ...seenCauses(problem), ...likelyCauses(problem)]),
+    ...new Set([
+      ...blockage,
+      ...seenCauses(problem),
+      ...gas,
+      ...likelyCauses(problem, symptomsOf(problem)),
+    ]),
   ];
 }
 
@@ -144,8 +155,8 @@ function nextStep(
     ...dangers,
     ...candidates.map(code => ({code, question: causes[code].question})),
   ];
-  const open = questions.find(({code}) =>
-    [undefined, 'yes'].includes(answers[code]),
+  const open = questions.find(
+    ({code}) => answers[code] === undefined || answers[code] === 'yes',
   );
   if (!open) {
     return {

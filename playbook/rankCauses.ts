@@ -1,11 +1,9 @@
-import {fuelsOnHand, type CompleteAnalysis} from '../models/analysis';
+import {fuelsOnHand} from '../models/analysis';
 import type {Symptom} from '../models/enums';
 import {causes, type CauseCode} from './causes';
 import {causeOrder} from './causes/order';
-import {hearthOf, hearthsBySetup, indoors, type FueledSetup} from './hearth';
-
-export type Problem = FueledSetup &
-  Pick<CompleteAnalysis, 'symptoms' | 'causes'>;
+import {hearthOf, hearthsBySetup, indoors} from './hearth';
+import {symptomsOf, type Problem} from './situation';
 
 /** Keeps the questions few when every symptom has to be covered. */
 const CAUSES_PER_UNPICKED_SYMPTOM = 2;
@@ -14,8 +12,8 @@ const mostUrgentFirst: Symptom[] = [
   'smoke_into_room',
   'burns_too_fast',
   'weak_draw',
-  'smoldering',
   'wont_catch',
+  'smoldering',
 ];
 
 export function byUrgency(symptoms: Symptom[]): Symptom[] {
@@ -23,8 +21,9 @@ export function byUrgency(symptoms: Symptom[]): Symptom[] {
 }
 
 /** With no symptom picked, any of them could be the trouble. */
-export function symptomsToConsider(symptoms: Symptom[]): Symptom[] {
-  return symptoms.length > 0 ? byUrgency(symptoms) : mostUrgentFirst;
+export function symptomsToConsider(problem: Problem): Symptom[] {
+  const symptoms = symptomsOf(problem);
+  return symptoms.length > 0 ? symptoms : mostUrgentFirst;
 }
 
 /** Every symptom but a fast burn can come from too little air or draft. */
@@ -41,14 +40,13 @@ function interleave(lists: CauseCode[][]): CauseCode[] {
 }
 
 /** What could explain the symptoms on this hearth, in the playbook's order. */
-export function likelyCauses(problem: Problem): CauseCode[] {
+export function likelyCauses(problem: Problem, picked: Symptom[]): CauseCode[] {
   const hearths = [hearthOf(problem)];
   if (fuelsOnHand(problem).includes('coal')) {
     hearths.push(hearthsBySetup[problem.setupType].coal);
   }
-  const symptoms = symptomsToConsider(problem.symptoms);
-  const depth =
-    problem.symptoms.length > 0 ? Infinity : CAUSES_PER_UNPICKED_SYMPTOM;
+  const symptoms = picked.length > 0 ? byUrgency(picked) : mostUrgentFirst;
+  const depth = picked.length > 0 ? Infinity : CAUSES_PER_UNPICKED_SYMPTOM;
   const codes = hearths
     .filter(hearth => hearth !== 'unknown')
     .flatMap(hearth =>
@@ -62,21 +60,21 @@ export function likelyCauses(problem: Problem): CauseCode[] {
 export function mayBeBlocked(problem: Problem): boolean {
   return (
     indoors.includes(hearthOf(problem)) &&
-    symptomsToConsider(problem.symptoms).some(isAirStarved)
+    symptomsToConsider(problem).some(isAirStarved)
   );
 }
 
 /**
  * The causes that the photo shows, less those that this hearth cannot have and
- * those whose cure would make the picked symptoms worse.
+ * those whose cure would make the most urgent symptom worse.
  */
 export function seenCauses(problem: Problem): CauseCode[] {
-  const kindred = mostUrgentFirst.filter(symptom =>
-    symptomsToConsider(problem.symptoms).some(
-      picked => isAirStarved(picked) === isAirStarved(symptom),
-    ),
+  const [mostUrgent] = byUrgency(symptomsOf(problem));
+  const curedAlike = mostUrgentFirst.filter(
+    symptom =>
+      !mostUrgent || isAirStarved(symptom) === isAirStarved(mostUrgent),
   );
-  const possible = likelyCauses({...problem, symptoms: kindred});
+  const possible = likelyCauses(problem, curedAlike);
   if (indoors.includes(hearthOf(problem))) {
     possible.push('flue_blocked');
   }

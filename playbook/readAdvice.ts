@@ -6,12 +6,12 @@ import {clearEmergencies} from './emergencies';
 import {clearFlag, namesOneDanger, orderFlags, ruleFlags} from './flags';
 import {guidanceFor, type Guidance} from './guidance';
 import {hearthOf, stoves, woodFires, type Hearth} from './hearth';
+import {holdFixes, holdStep} from './holds';
 import type {Scene} from './lines';
 import {chooseMethod} from './methods';
 import {mentionsControls, soundsRisky, tidySummary} from './freeText';
 import {settleSetup} from './settleSetup';
 import {sceneOf, type Situation} from './situation';
-import {holdStep} from './steps';
 
 function withMessage(flag: SafetyFlag, scene: Scene): SafetyFlag {
   const code = namesOneDanger(flag.code) ? flag.code : 'unreadable';
@@ -55,7 +55,10 @@ function mergeGuidance(
   const keepsSteps =
     isUsable(steps) && steps[0]?.startsWith(holdStep(situation) ?? '');
   const keepsDiagnosis =
-    diagnosis !== null && isUsable(fixes) && !soundsRisky(diagnosis);
+    diagnosis !== null &&
+    isUsable(fixes) &&
+    !soundsRisky(diagnosis) &&
+    holdFixes(situation).length === 0;
   return {
     ...own,
     ...(keepsNote && {airVents, ventNote}),

@@ -1,12 +1,16 @@
 import type {CompleteAnalysis} from '../models/analysis';
 import type {Phase, Symptom, Units} from '../models/enums';
-import {hearthOf} from './hearth';
+import {hearthOf, type FueledSetup} from './hearth';
 import type {Scene} from './lines';
-import type {Problem} from './rankCauses';
 
 const CONFIDENT_FROM = 0.5;
 
 type Moment = Pick<CompleteAnalysis, 'mode' | 'fire'>;
+
+/** What a diagnosis works from. Offline there is no photo, so no flags, fire or causes. */
+export type Problem = FueledSetup &
+  Pick<CompleteAnalysis, 'symptoms' | 'causes' | 'fire'> &
+  Partial<Pick<CompleteAnalysis, 'safetyFlags'>>;
 
 /** All that is known about a fire, from the photos and from the user. */
 export type Situation = Problem &
@@ -34,10 +38,7 @@ export function sceneOf(situation: Omit<Situation, 'safetyFlags'>): Scene {
 }
 
 /** Smoke that the photo shows counts even when the user did not pick it. */
-export function symptomsOf({
-  symptoms,
-  safetyFlags,
-}: Pick<Situation, 'symptoms' | 'safetyFlags'>): Symptom[] {
+export function symptomsOf({symptoms, safetyFlags = []}: Problem): Symptom[] {
   return safetyFlags.some(({code}) => code === 'smoke_spill')
     ? [...symptoms, 'smoke_into_room']
     : symptoms;

@@ -7,10 +7,14 @@ export const fireplaceAirflow: PhaseTable = {
     ...damperOpen,
     note: 'Air comes from the room, and the damper stays fully open until the ash is cold. Before you light, check that smoke from a match is drawn up the flue.',
     moveOn: 'Smoke goes straight up the flue, and the big logs have caught.',
+    more: {
+      airVents: 'not_applicable',
+      note: 'Air comes from the room, so open a nearby window a little. Keep the damper fully open, and light or feed the fire only once smoke is drawn up the flue.',
+    },
   },
   burning: {
     ...damperOpen,
-    note: 'Air comes from the room, so set the heat with the amount of wood, never the damper. Leave glass doors wide open unless the manual says otherwise.',
+    note: 'Air comes from the room, so set the heat with the amount of wood. The damper stays fully open, over gas logs too. Leave glass doors wide open unless the manual says otherwise.',
     moveOn: 'The flames are low over a bed of glowing coals.',
     more: {
       airVents: 'not_applicable',
@@ -28,7 +32,7 @@ export const fireplaceAirflow: PhaseTable = {
   },
   embers: {
     ...damperOpen,
-    note: 'Embers draw air from the room and make carbon monoxide for hours. Leave the damper fully open and the screen in place, overnight too.',
+    note: 'Embers draw air from the room and make carbon monoxide for hours. Leave the damper fully open and the screen in place until the ash is cold. See the fire out before you sleep.',
     moveOn: 'Stirred ash shows no glow and gives no heat.',
   },
   cold: {

@@ -40,7 +40,7 @@ function airNeedInPhoto(situation: Situation): AirNeed | null {
   if (!seen) {
     return null;
   }
-  const racing = likelyCauses({...situation, symptoms: ['burns_too_fast']});
+  const racing = likelyCauses(situation, ['burns_too_fast']);
   return racing.includes(seen) ? 'less' : 'more';
 }
 

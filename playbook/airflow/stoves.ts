@@ -1,16 +1,28 @@
 import type {PhaseTable} from './setting';
 
+const racingWoodStart = {
+  airVents: 'half',
+  note: 'Use full air only to get it lit. As soon as the flames race, shut any bottom vent and turn the top vent or air control down in steps to half.',
+} as const;
+
+const racingCoalStart = {
+  airVents: 'half',
+  note: 'Use full air only to get it lit. As soon as the fire races, check that the ash door is latched and turn the bottom vent down in steps to half.',
+} as const;
+
 export const woodStoveAirflow: PhaseTable = {
   lighting: {
     damper: 'fully_open',
     airVents: 'fully_open',
-    note: 'Leave every vent open until the big logs are charred and flaming, then turn down in small steps. If there is a catalytic bypass, open it too.',
+    note: 'With the ash door latched, leave every vent open until the big logs are charred and flaming, then turn down in small steps. If there is a catalytic bypass, open it too.',
     moveOn: 'Flames fill the firebox, usually after 15 to 20 minutes.',
+    less: racingWoodStart,
+    mixed: racingWoodStart,
   },
   burning: {
     damper: 'fully_open',
     airVents: 'half',
-    note: 'Wood takes its air from above: shut any bottom vent, and set the top vent or air control for bright, rolling flames. Shut a catalytic bypass once its gauge reads active.',
+    note: 'Wood takes its air from above: shut any bottom vent, and set the top vent or air control for bright, rolling flames. Shut a catalytic bypass fully once its gauge reads active.',
     moveOn: 'The logs have broken down into glowing coals.',
     more: {
       airVents: 'fully_open',
@@ -55,11 +67,13 @@ export const coalStoveAirflow: PhaseTable = {
     airVents: 'fully_open',
     note: 'Open the bottom and top vents, with the ash door shut. Turn down once the whole bed of coal glows.',
     moveOn: 'An even bed of coal glows right across the grate.',
+    less: racingCoalStart,
+    mixed: racingCoalStart,
   },
   burning: {
     damper: 'fully_open',
     airVents: 'half',
-    note: 'Coal takes its air from below: set the heat with the bottom vent, and leave the top vent just ajar.',
+    note: 'Coal takes its air from below: set the heat with the bottom vent, and leave the top vent slightly open.',
     moveOn: 'The bed has sunk by a third, and still glows well.',
     more: {
       airVents: 'fully_open',

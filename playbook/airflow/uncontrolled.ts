@@ -5,16 +5,25 @@ const noControls = {
   airVents: 'not_applicable',
 } as const;
 
+const pelletFault = {
+  airVents: 'not_applicable',
+  note: 'The controller sets the air, so there is nothing to open. Press off, leave it plugged in, and clean it once it is cold.',
+} as const;
+
 export const pelletAirflow: PhaseTable = {
   lighting: {
     ...noControls,
     note: 'The controller sets the air. Keep the door, ash pan and hopper shut while it starts.',
     moveOn: 'A steady flame stands in the burn pot, usually within 15 minutes.',
+    more: pelletFault,
+    mixed: pelletFault,
   },
   burning: {
     ...noControls,
     note: 'The controller sets the air to match the heat level. A brisk yellow flame is right, and a lazy orange one means that it needs cleaning.',
     moveOn: 'The hopper is running low.',
+    more: pelletFault,
+    mixed: pelletFault,
   },
   reloading: {
     ...noControls,

@@ -13,7 +13,7 @@ export const coalCauses = {
       'Did the coal go on before there was a glowing bed of wood embers?',
     fixes: [
       airFromBelow,
-      'If it has gone out, start again on a clear grate with plenty of kindling.',
+      'If it has gone out, start again with plenty of kindling, and never with charcoal.',
       'Add a few lumps only once the wood glows, then build up in thin layers.',
       {
         on: ['coal_grate'],

@@ -1,6 +1,10 @@
 import {chimneyed, indoorWoodFires, openFires, pellet, stoves} from '../hearth';
 import {openWindow, pelletShutdown, type Cause} from './cause';
 
+const crankDamper =
+  'Wearing a heatproof glove, open the damper until it stops. A crank can take dozens of turns.';
+const fansOff = 'Switch off kitchen and bathroom fans and the dryer.';
+
 /** Causes in the chimney and the house. */
 export const draftCauses = {
   flue_blocked: {
@@ -11,10 +15,19 @@ export const draftCauses = {
     fixes: [
       {
         on: chimneyed,
-        text: 'Add no fuel, and let the fire die with any damper fully open.',
+        text: 'Add no fuel, and let the fire die.',
+      },
+      {on: openFires, text: crankDamper},
+      {
+        on: stoves,
+        text: 'Latch the door, and open any damper or bypass fully.',
       },
       {on: pellet, text: pelletShutdown},
       openWindow,
+      {
+        on: pellet,
+        text: 'A blockage can trip a safety switch and stop the feed. Never bridge that switch.',
+      },
       'Light nothing until a chimney sweep has checked for a blocked flue or cap.',
     ],
     guideId: 'chimney-fires',
@@ -24,7 +37,11 @@ export const draftCauses = {
     title: 'The damper is not fully open',
     question: 'Is there a damper that could be shut, or only partly open?',
     fixes: [
-      'Wearing a heatproof glove, open the damper until it stops. A crank can take dozens of turns.',
+      {on: openFires, text: crankDamper},
+      {
+        on: stoves,
+        text: 'Wearing a heatproof glove, open the damper fully, and any bypass too.',
+      },
       openWindow,
       'If it sticks, add no fuel and have a chimney sweep free it.',
     ],
@@ -49,7 +66,7 @@ export const draftCauses = {
     question:
       'Is a fan, dryer or furnace running, or does opening a nearby window help?',
     fixes: [
-      'Switch off kitchen and bathroom fans and the dryer.',
+      fansOff,
       openWindow,
       'Shut upstairs windows and the attic hatch.',
       'If it keeps happening, ask a chimney sweep about an outside air supply.',
@@ -81,7 +98,11 @@ export const draftCauses = {
     question:
       'Is it worst as the fire dies down, or does the smell linger for days?',
     fixes: [
-      'Leave any damper and vents fully open until the ash is cold.',
+      'Leave any damper fully open until the ash is cold.',
+      {
+        on: stoves,
+        text: 'Once only embers are left, open the air to keep the flue drawing.',
+      },
       openWindow,
       'Test your CO alarm before anyone sleeps in the house.',
       'Have a chimney sweep check the flue’s size and draft before the next fire.',
@@ -93,7 +114,7 @@ export const draftCauses = {
     question: 'Does the smoke or smell come from another, unlit fireplace?',
     fixes: [
       openWindow,
-      'Switch off kitchen and bathroom fans and the dryer.',
+      fansOff,
       'Have a chimney sweep check both flues for leaks before the next fire.',
     ],
     guideId: 'smoky-fireplace',

@@ -7,7 +7,7 @@ export const stoveCauses = {
     sign: 'a stove’s firebox is dark and smoky, with lazy flames or none',
     title: 'The fire is short of air',
     question:
-      'Is the air turned down, or does the fire pick up when you open it?',
+      'Is the air turned down, and does the fire recover when you open it?',
     fixes: [
       {
         on: woodStoves,
@@ -19,6 +19,14 @@ export const stoveCauses = {
       },
       'Wait for the smoke inside to clear before you open the door.',
       'Turn down only once it burns brightly, and in small steps.',
+      {
+        on: woodStoves,
+        text: 'If it flames only on full air, suspect damp wood: test it with a moisture meter.',
+      },
+      {
+        on: woodStoves,
+        text: 'With a catalytic bypass fully shut and its gauge active, few flames are normal.',
+      },
     ],
     guideId: 'damper-and-vents',
   },
@@ -75,8 +83,7 @@ export const stoveCauses = {
   },
   air_leak: {
     title: 'Air is leaking into the stove',
-    question:
-      'Did it use to respond to the air control, and now races regardless?',
+    question: 'Has it stopped responding when you turn the air down?',
     fixes: [
       'Add no fuel, and latch the door and ash door.',
       'Stay until it has burned down.',

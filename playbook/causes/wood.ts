@@ -7,8 +7,19 @@ const airBeforeDoor = {
   text: 'Open the air control, and wait a minute before you open the door.',
 };
 
-/** Causes in the wood and the way it is laid. */
+/** Causes in the wood, and in where and how it is laid. */
 export const woodCauses = {
+  gas_fireplace: {
+    title: 'This is a gas fireplace',
+    question:
+      'Does it have artificial gas logs, or a rating plate that says gas?',
+    fixes: [
+      'Add no wood, coal or paper, and keep any damper fully open.',
+      'If any of those is burning in it now, get everyone out and call the fire department.',
+      'Have a gas technician inspect it before it is used again.',
+    ],
+    guideId: 'know-your-setup',
+  },
   wet_wood: {
     sign: 'logs steam, bubble at the ends or blacken with little flame',
     title: 'The wood is too wet',

@@ -56,9 +56,10 @@ export const applianceHazards = {
   flue_blocked: {
     sign: 'a nest, debris, a draft plug or a clogged cap in the flue',
     severity: 'high',
-    endsFire: true,
+    rulesOutFire: true,
     headline: 'The flue is blocked.',
-    check: 'Check whether the flue is blocked, with no smoke leaving its top.',
+    check:
+      'Check whether the flue is blocked: debris falls, or smoke won’t go up it.',
     action: [
       ...stopTheFire,
       'Have a chimney sweep clear it before the next fire.',
@@ -69,7 +70,7 @@ export const applianceHazards = {
   pipe_damaged: {
     sign: 'a stovepipe that is loose, holed, rusted through or missing',
     severity: 'high',
-    endsFire: true,
+    rulesOutFire: true,
     headline: 'The flue pipe can leak fumes and sparks.',
     check: 'Check whether the flue pipe is loose, holed or rusted through.',
     action: [
@@ -81,7 +82,7 @@ export const applianceHazards = {
   cracked: {
     sign: 'cracked door glass, a split stove body or a broken firebox wall',
     severity: 'high',
-    endsFire: true,
+    rulesOutFire: true,
     headline: 'The glass or firebox is cracked.',
     check: 'Check whether the glass or firebox is cracked.',
     action: [...stopTheFire, 'Have it repaired before the next fire.'],
@@ -117,6 +118,7 @@ export const applianceHazards = {
   disused: {
     sign: 'a fireplace that looks decorative or long unused: candles, paint or boards inside',
     severity: 'medium',
+    rulesOutFire: true,
     headline: 'This hearth looks out of use.',
     check: 'Check whether this hearth has been out of use.',
     action: [
@@ -159,6 +161,7 @@ export const applianceHazards = {
   tar: {
     sign: 'thick, shiny or dripping black deposits in the firebox or on the pipe',
     severity: 'medium',
+    rulesOutFire: true,
     headline: 'Tar has built up, and can fuel a chimney fire.',
     check: 'Check whether the black deposits are thick, shiny or sticky.',
     action: [{on: withFlue, text: 'Have the flue swept before the next fire.'}],
@@ -180,6 +183,7 @@ export const applianceHazards = {
   worn_gasket: {
     sign: 'the rope seal of a stove door is frayed or hanging',
     severity: 'medium',
+    rulesOutFire: true,
     headline: 'The door seal is worn.',
     check: 'Check whether the door’s rope seal is frayed or loose.',
     action: [{on: withDoor, text: 'Replace it before the next fire.'}],

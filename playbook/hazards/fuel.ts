@@ -46,7 +46,7 @@ export const fuelHazards = {
   unvented: {
     sign: 'barbecue charcoal, a grill or a fire pit used inside a room, garage or tent',
     severity: 'high',
-    endsFire: true,
+    rulesOutFire: true,
     headline: 'Burning this inside makes deadly carbon monoxide.',
     check: 'Check whether charcoal or an outdoor burner is being used inside.',
     action: [

@@ -7,8 +7,8 @@ export interface Warning {
   severity: Severity;
   /** For what is a danger only once there is a fire. */
   severityUnlit?: Severity;
-  /** No adjustment cures it, so the fire must not go on. */
-  endsFire?: true;
+  /** No adjustment cures it, so it holds back the next fire. At high severity it ends this one too. */
+  rulesOutFire?: true;
   headline: string;
   action: Line[];
   guideId: GuideId | null;

@@ -49,7 +49,7 @@ export const surroundingHazards = {
   bad_site: {
     sign: 'a fire pit or campfire on a wooden deck, under a roof or branches, or beside a building or fence',
     severity: 'high',
-    endsFire: true,
+    rulesOutFire: true,
     headline: 'A fire in this spot can spread.',
     check:
       'Check whether the fire is on a deck, under cover or near a building.',
@@ -76,7 +76,7 @@ export const surroundingHazards = {
   high_wind: {
     sign: 'wind lays outdoor flames flat or carries sparks away',
     severity: 'high',
-    endsFire: true,
+    rulesOutFire: true,
     headline: 'It is too windy for a fire.',
     check: 'Check whether the wind is strong enough to carry sparks.',
     action: [...stopTheFire, 'Wait for wind under {10 mph|16 km/h}.'],

@@ -1,11 +1,11 @@
 import {fuelsOnHand} from '../../models/analysis';
 import type {FuelType, Method} from '../../models/enums';
 import {pelletShutdown} from '../causes/cause';
-import {endsFire} from '../flags';
-import {coalFires, hearthOf, woodStoves, type Hearth} from '../hearth';
+import {coalFires, hearthOf, type Hearth} from '../hearth';
+import {holdStep, mayBeGas} from '../holds';
 import {linesFor, type Line} from '../lines';
 import {seenCauses} from '../rankCauses';
-import {isAlight, sceneOf, symptomsOf, type Situation} from '../situation';
+import {sceneOf, symptomsOf, type Situation} from '../situation';
 import {
   coalRoutine,
   gasCheck,
@@ -16,58 +16,19 @@ import {
 
 const MAX_STEPS = 7;
 
-function fuelName(hearth: Hearth): string {
-  if (hearth === 'pellet') {
-    return 'pellets';
-  }
-  return coalFires.includes(hearth) ? 'coal' : 'wood';
-}
-
-function mayBeGas({safetyFlags}: Situation): boolean {
-  return safetyFlags.some(({code}) => code === 'maybe_gas');
-}
-
-/** Several rules each claim step 1, so they share it. */
-export function holdStep(situation: Situation): string | null {
-  const {safetyFlags} = situation;
-  const hearth = hearthOf(situation);
-  const conditions = [];
-  const isUnlit = !isAlight(situation);
-  if (
-    safetyFlags.some(
-      flag => endsFire(flag) || (isUnlit && flag.severity === 'high'),
-    )
-  ) {
-    conditions.push('every red warning is dealt with');
-  }
-  if (hearth === 'coal_stove' || mayBeGas(situation)) {
-    conditions.push(
-      `the rating plate or a sweep confirms that it takes ${fuelName(hearth)}`,
-    );
-  }
-
-  const sentences = [];
-  if (conditions.length > 0) {
-    sentences.push(`Light nothing until ${conditions.join(' and ')}.`);
-  }
-  if (woodStoves.includes(hearth) && fuelsOnHand(situation).includes('coal')) {
-    sentences.push(
-      'Set the coal aside until you have checked the rating plate.',
-    );
-  }
-  return sentences.join(' ') || null;
-}
-
 function missingFuelStep(hearth: Hearth, fuels: FuelType[]): string | null {
   const missing = [
     !coalFires.includes(hearth) && !fuels.includes('logs') && 'dry logs',
     !fuels.includes('kindling') && 'two handfuls of kindling',
     !fuels.includes('starter') && !fuels.includes('paper') && 'a fire starter',
   ].filter(Boolean);
-  if (missing.length === 0) {
+  const last = missing.pop();
+  if (!last) {
     return null;
   }
-  return `Gather ${missing.join(', ').replace(/, (?=[^,]*$)/, ' and ')}.`;
+  return missing.length > 0
+    ? `Gather ${missing.join(', ')} and ${last}.`
+    : `Gather ${last}.`;
 }
 
 function preparationStep(situation: Situation): string | null {
@@ -93,9 +54,10 @@ function routineFor(situation: Situation, method: Method): Line[] {
 
 export function stepsFor(situation: Situation, method: Method): string[] {
   const scene = sceneOf(situation);
+  const isHeldForGas = situation.safetyFlags.some(mayBeGas);
   const steps = [
     holdStep(situation),
-    ...(mayBeGas(situation) ? [] : linesFor([gasCheck], scene)),
+    ...(isHeldForGas ? [] : linesFor([gasCheck], scene)),
     preparationStep(situation),
     ...linesFor(routineFor(situation, method), scene),
   ].filter(step => step !== null);

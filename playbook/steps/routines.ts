@@ -22,7 +22,7 @@ const openDamper: Line = {
 /** Real logs can hide a burner from the camera, so every open fireplace gets this check. */
 export const gasCheck: Line = {
   on: openFires,
-  text: 'Look for a gas burner, and stop if you find one.',
+  text: 'Look for gas logs or a gas burner. If you find either, stop and ask a sweep.',
 };
 
 export function woodRoutine(method: Method, {toLay, toLight}: Tinder): Line[] {
@@ -30,7 +30,7 @@ export function woodRoutine(method: Method, {toLay, toLight}: Tinder): Line[] {
     openDamper,
     {
       on: woodStoves,
-      text: 'Open the air vents fully, and the damper if you have one.',
+      text: 'Open the air and any damper fully, and check that match smoke goes up the flue.',
     },
     {
       on: outdoors,
@@ -46,6 +46,10 @@ export function woodRoutine(method: Method, {toLay, toLight}: Tinder): Line[] {
       on: woodStoves,
       text: `Light ${toLight}, and stay until the door is latched.`,
     },
+    {
+      on: woodStoves,
+      text: 'Once the big logs are charred and flaming, turn the air down in steps.',
+    },
     {on: outdoors, text: `Light ${toLight}, and stay with the fire.`},
     {
       on: outdoors,
@@ -59,7 +63,7 @@ export function coalRoutine({toLay, toLight}: Tinder): Line[] {
     openDamper,
     {
       on: stoves,
-      text: 'Open the bottom and top vents fully, and the damper if you have one.',
+      text: 'Open both vents and any damper fully, and check that match smoke goes up the flue.',
     },
     `On a clean grate, crisscross plenty of kindling over ${toLay}.`,
     {on: openFires, text: `Light ${toLight}, and put the screen in place.`},
@@ -68,7 +72,14 @@ export function coalRoutine({toLay, toLight}: Tinder): Line[] {
       text: `Light ${toLight}, and stay until the doors are latched.`,
     },
     'When the kindling glows, add a few lumps of coal.',
-    'Build the bed in thin layers, always leaving a glowing patch.',
+    {
+      on: openFires,
+      text: 'Build the bed in thin layers, always leaving a glowing patch.',
+    },
+    {
+      on: stoves,
+      text: 'Build the bed in thin layers, leaving a glowing patch. Then turn the bottom vent down.',
+    },
   ];
 }
 
@@ -77,5 +88,5 @@ export const pelletRoutine: Line[] = [
   'Fill the hopper with dry pellets of the kind the manual names.',
   'Seat the pot, and latch the door, ash pan and hopper.',
   'Press start, and stay until the flame is steady.',
-  'If it fails to light, let it cool and empty the pot before you retry.',
+  'After a failed start, retry only with the stove cold and the pot empty.',
 ];

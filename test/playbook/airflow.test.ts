@@ -46,19 +46,25 @@ test.each([
   expect(openingPhase(analyze({fire}))).toBe(phase);
 });
 
-test('a stove that has always raced may use a pipe damper, after the danger questions', () => {
+describe('a stove that has always raced', () => {
   const {asked, fixes} = interview(
     diagnose('freestanding_stove', ['burns_too_fast']),
     {strong_draft: 'yes'},
   );
-  expect(asked.slice(0, 3)).toEqual([
-    'co_suspected',
-    'chimney_fire',
-    'overfire',
-  ]);
-  expect(fixes).toContain(
-    'If the manual allows a stovepipe damper, part-close it',
-  );
+
+  test('is first asked about every danger', () => {
+    expect(asked.slice(0, 3)).toEqual([
+      'co_suspected',
+      'chimney_fire',
+      'overfire',
+    ]);
+  });
+
+  test('may then use a pipe damper, if its manual allows', () => {
+    expect(fixes).toContain(
+      'If the manual allows a stovepipe damper, part-close it',
+    );
+  });
 });
 
 test.each([
@@ -86,6 +92,24 @@ test.each(starved)('%s opens a stove’s air fully', symptom => {
 
 test('a racing stove has its air turned down', () => {
   expect(diagnose('insert', ['burns_too_fast']).airVents).toBe('minimal');
+});
+
+test.each(['logs', 'coal'] as const)(
+  'a stove that races on %s soon after lighting is not left on full air',
+  fuel => {
+    const advice = diagnose('insert', ['burns_too_fast'], {
+      fire: 'lighting',
+      fuels: [fuel],
+    });
+    expect(advice.airVents).toBe('half');
+  },
+);
+
+test('a smoking pellet stove’s note says to switch off, not how to start', () => {
+  const {ventNote} = diagnose('pellet_stove', ['smoke_into_room'], {
+    fire: 'unlit',
+  });
+  expect(ventNote).toContain('Press off');
 });
 
 test('symptoms that conflict hold the air at half', () => {

@@ -9,7 +9,10 @@ describe('the first diagnosis', () => {
       causes: ['fire_forward'],
     });
     expect(advice.diagnosis).toBe('The fire sits too far forward');
-    expect(guideForDiagnosis(advice)).toBe('smoky-fireplace');
+  });
+
+  test('links to its cause’s guide', () => {
+    expect(guideForDiagnosis(smoky)).toBe('damper-and-vents');
   });
 
   test('is worded as a guess when the photo shows no cause', () => {
@@ -65,11 +68,19 @@ describe('the first diagnosis', () => {
     expect(fixes[0]).toMatch(/^Add no fuel/);
   });
 
-  test('does not revive a fire that a high flag says to end', () => {
-    const {fixes} = diagnose('insert', ['smoldering'], {
-      hazards: [clear('cracked')],
+  test('never turns down a fierce fire whose smoke is picked as a symptom', () => {
+    const advice = diagnose('insert', ['burns_too_fast', 'smoke_into_room'], {
+      causes: ['air_high'],
     });
-    expect(fixes[0]).toMatch(/^End this fire/);
+    expect(advice.causes).toEqual([]);
+  });
+
+  test('never turns down a fierce fire whose smoke is in the photo', () => {
+    const advice = diagnose('insert', [], {
+      causes: ['air_high'],
+      hazards: [clear('smoke_spill')],
+    });
+    expect(advice.causes).toEqual([]);
   });
 
   test('is left out in setup mode', () => {
@@ -85,13 +96,21 @@ describe('narrowing it down', () => {
     const advice = diagnose('open_fireplace', ['smoke_into_room'], {
       causes: ['wet_wood'],
     });
-    expect(interview(advice).asked.slice(0, 5)).toEqual([
+    expect(interview(advice).asked.slice(0, 6)).toEqual([
       'co_suspected',
       'chimney_fire',
       'flue_blocked',
       'wet_wood',
+      'gas_fireplace',
       'damper_shut',
     ]);
+  });
+
+  test('follows up smoke that only the photo shows', () => {
+    const advice = diagnose('insert', ['burns_too_fast'], {
+      hazards: [clear('smoke_spill')],
+    });
+    expect(interview(advice).asked).toContain('flue_blocked');
   });
 
   test('counts its questions', () => {

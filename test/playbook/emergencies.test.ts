@@ -32,6 +32,28 @@ describe('a clear emergency', () => {
     });
   });
 
+  test.each([
+    ['burning', ['co_suspected']],
+    ['unlit', []],
+  ] as const)('for a pit that is %s indoors is %j', (fire, emergencies) => {
+    const {safetyFlags} = analyze({
+      setupType: 'fire_pit',
+      fire,
+      hazards: [clear('unvented')],
+    });
+    expect(clearEmergencies(safetyFlags)).toEqual(emergencies);
+  });
+
+  test.each([
+    ['chimney_fire', 'Never shut an open fireplace’s damper.'],
+    ['chimney_fire', 'Never carry burning logs outside.'],
+    ['overfire', 'Never open the door to cool it.'],
+    ['co_suspected', 'Never silence the alarm and carry on.'],
+    ['hopper_fire', 'Never open the hopper lid or the door.'],
+  ] as const)('such as %s warns “%s”', (type, warning) => {
+    expect(emergencyPlan(type, 'metric').never).toContain(warning);
+  });
+
   test('counts with no hearth in the photo', () => {
     const {steps} = analyze({
       subject: 'no_hearth',

@@ -41,7 +41,9 @@ const fixes = diagnoses.flatMap(diagnosis =>
     .concat(diagnosis.fixes),
 );
 const notes = diagnoses.flatMap(diagnosis =>
-  phases.map(phase => airflowAt(diagnosis, phase, 'metric')?.note ?? ''),
+  phases
+    .map(phase => airflowAt(diagnosis, phase, 'metric'))
+    .flatMap(airflow => [airflow?.note ?? '', airflow?.moveOn ?? '']),
 );
 const flagged = hearths.flatMap(hearth =>
   [clear, possible].flatMap(sighting => {
@@ -82,7 +84,10 @@ test.each([
   ['liquid fuel', /gasoline|kerosene|lighter fluid|alcohol/i],
   ['opening the ash door', /open the ash (door|pan)/i],
   ['leaving a door ajar', /(leave|keep) the doors? (ajar|open)/i],
-  ['carrying out burning logs', /(carry|take|remove).* logs? out/i],
+  [
+    'carrying out burning logs',
+    /(carry|take|remove).* (burning logs?|logs? out)/i,
+  ],
   ['water in a stove', /water (in|on|into) (a|the) stove/i],
   ['blocking air inlets', /\b(block|cover|plug) .*(inlet|vent)/i],
   ['sealing pipe joints', /(^|, |and )(seal|tape|cement) .*(joint|pipe)/i],
@@ -100,6 +105,15 @@ test.each([
     sentence.replace(/\bnever\b.*/i, ''),
   );
   expect(advised.filter(sentence => pattern.test(sentence))).toEqual([]);
+});
+
+test('only a cold hearth or a stove that draws too hard is told to close a damper', () => {
+  const closesDamper =
+    /\b(close|shut) (the|any|a|that) damper|damper, part-close/i;
+  expect(sentences.filter(sentence => closesDamper.test(sentence))).toEqual([
+    expect.stringMatching(/^If the manual allows a stovepipe damper/),
+    expect.stringMatching(/^Close the damper only once the ash is cold/),
+  ]);
 });
 
 test('each step, fix and check is short enough to read at arm’s length', () => {
