@@ -14,7 +14,7 @@ interface IndexedGuide {
   sentences: Sentence[];
 }
 
-export interface PassageWord {
+interface PassageWord {
   text: string;
   isMatch: boolean;
 }

@@ -34,7 +34,7 @@ export const techniqueDrawings = {
   teepee: {
     Artwork: Teepee,
     description:
-      'A teepee: kindling leaned in a cone over tinder, with a gap left for lighting. Small splits lean on the outside.',
+      'A teepee: a cone of kindling stands around the tinder, with a gap left for lighting. Small splits lean on the outside.',
     callouts: [
       {text: 'Kindling in a cone', x: 116, y: 38},
       {text: 'Small splits outside', x: 140, y: 84},
