@@ -62,7 +62,7 @@ export function createRowEngine(
 ): RowEngine {
   const inTurn = createQueue();
   let stored = allOf(loaded);
-  let wanted = new Set(stored);
+  let latest = loaded;
 
   async function remove(records: StoredRecord[]): Promise<void> {
     for (const batch of inBatches(records.sort(entryJustBeforeItsAnalysis))) {
@@ -71,12 +71,13 @@ export function createRowEngine(
     }
   }
 
-  async function write(records: Set<StoredRecord>): Promise<void> {
-    const {changed, removed} = compare(stored, records);
+  async function write(): Promise<void> {
+    const wanted = allOf(latest);
+    const {changed, removed} = compare(stored, wanted);
     await remove(removed);
     if (changed.length > 0) {
       await storage.setMany(serialize(changed));
-      stored = new Set(records);
+      stored = wanted;
     }
   }
 
@@ -87,16 +88,15 @@ export function createRowEngine(
     }
   }
 
-  const commit = (): Promise<void> => inTurn(() => write(wanted));
-
   return {
     getItem: async () => ({records: loaded}),
     setItem: async (_key, {records}): Promise<void> => {
-      wanted = allOf(records);
-      await Promise.allSettled([commit()]);
+      latest = records;
+      await Promise.allSettled([inTurn(write)]);
     },
     removeItem: () => inTurn(removeEveryRow),
-    commit,
-    commitRemovals: () => inTurn(() => remove(compare(stored, wanted).removed)),
+    commit: () => inTurn(write),
+    commitRemovals: () =>
+      inTurn(() => remove(compare(stored, allOf(latest)).removed)),
   };
 }

@@ -85,7 +85,8 @@ describe('no entry is left without its analysis or photos by stopping', () => {
 
   test('between the batches of Delete all', async () => {
     const phone = await openPhone(await servicesWith(sampleFires(600)));
-    // The settings row makes a batch end between an entry and its analysis.
+    // Rows without a pair make a batch end between an entry and its analysis.
+    await phone.takePhoto();
     await phone.dispatch(changeSettings({units: 'imperial'}));
     const stops = recordStops(phone);
     await phone.dispatch(deleteAllData());
