@@ -5,6 +5,7 @@
   --outline: #3c5651;
   --ground: #0d1816;
   color-scheme: light dark;
+  background: var(--ground);
 }
 
 body {
@@ -23,7 +24,7 @@ body {
 
 iframe {
   width: 390px;
-  height: 844px;
+  height: clamp(640px, 100vh - 44px, 844px);
   flex: none;
   border: 10px solid #050706;
   border-radius: 54px;

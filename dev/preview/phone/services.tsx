@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Services} from '../../../services';
 import type {AnalysisClient} from '../../../services/analysisClient';
+import type {CameraPermission} from '../../../services/camera';
 import {createHttpAnalysisClient} from '../../../services/httpAnalysisClient';
 import {createFakeServices} from '../../fakes';
 import {createFakeAnalysisClient} from '../../fakes/analysisClient';
@@ -49,16 +50,23 @@ export function createPreviewServices(): Services {
     <ChosenScene />,
   );
 
+  /** On a phone a permission changes while the app is away, and it looks again on its return. */
+  function setCameraAccess(access: CameraPermission): void {
+    if (camera.access !== access) {
+      inForeground.set(false);
+      camera.access = access;
+      setTimeout(() => inForeground.set(true));
+    }
+  }
+
   function followSwitches(): void {
     const {offline, cameraDenied, noCamera, locationDenied, diskFull} =
       switches.current();
     online.set(!offline);
     disk.full = diskFull;
     locator.reading = locationDenied ? {outcome: 'denied'} : lakeside;
-    camera.access = cameraDenied ? 'denied' : 'granted';
     camera.status.set(noCamera ? {state: 'unavailable'} : workingCamera);
-    // The app reads permissions again when it returns to the foreground.
-    inForeground.set(true);
+    setCameraAccess(cameraDenied ? 'denied' : 'granted');
   }
   followSwitches();
   switches.subscribe(followSwitches);
