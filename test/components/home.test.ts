@@ -1,0 +1,37 @@
+import {screen} from '@testing-library/react-native';
+import {analyzeSetup} from '../support/analyze';
+import {press, renderApp} from '../support/renderApp';
+
+test('an unsaved result can be continued from Home', async () => {
+  await renderApp();
+  await analyzeSetup();
+  await press('Back');
+  await press(/^Continue Setup analysis/);
+  expect(screen.getByText('Build it top-down')).toBeOnTheScreen();
+});
+
+test('discarding an unsaved result removes its photo', async () => {
+  const {photoFiles} = await renderApp();
+  await analyzeSetup();
+  await press('Back');
+  await press(/^Discard Setup analysis/);
+  await press('Discard');
+  expect(photoFiles.files.size).toBe(0);
+});
+
+test('a draft without photos is not offered', async () => {
+  await renderApp();
+  await press('Analyze setup');
+  await press('Logs', 'checkbox');
+  await press('Close');
+  expect(screen.queryByText('Pick up where you left off')).toBeNull();
+});
+
+test('a mode’s button returns to its pending analysis', async () => {
+  const {analysisClient} = await renderApp();
+  analysisClient.answerWith('delay');
+  await analyzeSetup();
+  await press('Back');
+  await press('Analyze setup');
+  expect(screen.getByText('Reading your setup…')).toBeOnTheScreen();
+});

@@ -1,0 +1,62 @@
+import {screen} from '@testing-library/react-native';
+import {diagnose} from '../../support/analyze';
+import {press, renderApp, restartApp} from '../../support/renderApp';
+
+const blockedFlue = 'The flue may be blocked';
+
+/** The questions open with carbon monoxide, a chimney fire and a blocked flue. */
+async function answerAboutSmoke(...replies) {
+  const services = await renderApp();
+  services.analysisClient.observe({fire: 'burning', causes: ['wet_wood']});
+  await diagnose('Smoke into room');
+  for (const reply of replies) {
+    await press(reply);
+  }
+  return services;
+}
+
+test('the diagnosis opens with the cause that the photo shows', async () => {
+  await answerAboutSmoke();
+  expect(screen.getByText('The wood is too wet')).toBeOnTheScreen();
+});
+
+test('Yes puts that cause in place of the first guess', async () => {
+  await answerAboutSmoke('No', 'No', 'Yes');
+  expect(screen.getByText(blockedFlue)).toBeOnTheScreen();
+  expect(screen.queryByText('The wood is too wet')).toBeNull();
+});
+
+test('the analysis keeps the cause over a restart', async () => {
+  await restartApp(await answerAboutSmoke('No', 'No', 'Yes'));
+  await press(/^Continue Diagnosis/);
+  expect(screen.getByText(blockedFlue)).toBeOnTheScreen();
+});
+
+test('fixes that did not help lead to the next question', async () => {
+  await answerAboutSmoke('No', 'No', 'No', 'Yes', 'That didn’t help');
+  expect(screen.getByText(/^5 of \d+$/)).toBeOnTheScreen();
+});
+
+test('Not sure about a blocked flue keeps its warning on screen', async () => {
+  await answerAboutSmoke('No', 'No', 'Not sure', 'No');
+  expect(screen.getByText(/blocked.*If so,/)).toBeOnTheScreen();
+});
+
+test('Yes to a danger sign puts the emergency steps in place of the advice', async () => {
+  await answerAboutSmoke('Yes');
+  expect(screen.getByText('CO alarm or symptoms')).toBeOnTheScreen();
+  expect(screen.queryByText('Damper and vents')).toBeNull();
+});
+
+test('No to everything ends at getting help', async () => {
+  await answerAboutSmoke();
+  while (screen.queryByText('Narrow it down')) {
+    await press('No');
+  }
+  expect(screen.getByText('Stop and get help')).toBeOnTheScreen();
+});
+
+test('the questions can be started over', async () => {
+  await answerAboutSmoke('Yes', 'Start the questions over');
+  expect(screen.getByText(/^1 of \d+$/)).toBeOnTheScreen();
+});
