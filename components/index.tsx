@@ -8,16 +8,23 @@ import type {ReactElement} from 'react';
 import {usePalette} from '../stylesheets/theme';
 import {CaptureScreen} from './capture/CaptureScreen';
 import {ChecksScreen} from './checks/ChecksScreen';
+import {CompareScreen} from './compare/CompareScreen';
 import {EmergencyScreen} from './emergency/EmergencyScreen';
+import {EntryScreen} from './entry/EntryScreen';
+import {EntryFormScreen} from './entryform/EntryFormScreen';
 import {ArticleScreen} from './guides/ArticleScreen';
 import {GuidesScreen} from './guides/GuidesScreen';
 import {HomeScreen} from './home/HomeScreen';
+import {CompareWithScreen} from './log/CompareWithScreen';
+import {LogScreen} from './log/LogScreen';
+import {PhotosScreen} from './photos/PhotosScreen';
 import {ResultScreen} from './result/ResultScreen';
 import type {StackRoutes, TabRoutes} from './routes';
 import {DeleteAllScreen} from './settings/DeleteAllScreen';
 import {LicensesScreen} from './settings/LicensesScreen';
 import {PrivacyScreen} from './settings/PrivacyScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
+import {WhatWorkedScreen} from './statistics/WhatWorkedScreen';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -34,6 +41,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={withoutHeader} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
       <Tab.Screen name="Guides" component={GuidesScreen} />
     </Tab.Navigator>
   );
@@ -50,6 +58,12 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Checks" component={ChecksScreen} />
         <Stack.Screen name="Emergency" component={EmergencyScreen} />
+        <Stack.Screen name="Entry" component={EntryScreen} />
+        <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="Photos" component={PhotosScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="CompareWith" component={CompareWithScreen} />
+        <Stack.Screen name="WhatWorked" component={WhatWorkedScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {adviceSchema} from './advice';
 import {answerTypes, knownFuels, type FuelType} from './enums';
 import {failureCodes} from './failures';
+import {typedFieldsSchema} from './logEntry';
 import {analysisRequestSchema} from './request';
 
 const inputSchema = analysisRequestSchema.omit({units: true}).extend({
@@ -27,6 +28,8 @@ const completeAnalysisSchema = inputSchema.extend({
   status: z.literal('complete'),
   errorCode: z.null(),
   answers: answersSchema,
+  /** Set only while the entry form has the photo picker open, behind which Android may close the app. */
+  heldForm: typedFieldsSchema.optional(),
 });
 export type CompleteAnalysis = z.infer<typeof completeAnalysisSchema>;
 

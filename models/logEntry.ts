@@ -21,11 +21,17 @@ export const logEntrySchema = z.object({
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
+const entryFieldsSchema = logEntrySchema.omit({
+  id: true,
+  analysisId: true,
+  createdAt: true,
+  updatedAt: true,
+});
 /** The part of an entry that its form edits. */
-export type EntryFields = Omit<
-  LogEntry,
-  'id' | 'analysisId' | 'createdAt' | 'updatedAt'
->;
+export type EntryFields = z.infer<typeof entryFieldsSchema>;
+
+/** The form's fields without its photos. */
+export const typedFieldsSchema = entryFieldsSchema.omit({photoUris: true});
 
 /** An entry together with the analysis that it saved. */
 export interface LoggedFire {

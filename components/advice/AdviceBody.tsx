@@ -5,7 +5,6 @@ import {clearEmergencies, guideForDiagnosis} from '../../playbook';
 import {useAppDispatch} from '../../store/hooks';
 import {setAnswers} from '../../store/workflows';
 import {AppText} from '../generic/AppText';
-import {showSaveFailure} from '../generic/toasts';
 import {AirflowSection} from './AirflowSection';
 import {EmergencySteps} from './EmergencySteps';
 import {Finding} from './Finding';
@@ -43,9 +42,7 @@ export function AdviceBody({
     <NarrowDown
       problem={analysis}
       answers={analysis.answers}
-      onChange={answers =>
-        dispatch(setAnswers(analysis.id, answers)).catch(showSaveFailure)
-      }
+      onChange={answers => dispatch(setAnswers(analysis.id, answers))}
       firstGuess={
         <Finding
           label={t('advice.diagnosis')}

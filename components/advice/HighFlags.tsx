@@ -38,7 +38,9 @@ function Banner({flag}: {flag: SafetyFlag}): ReactElement {
   const {headline, action} = flagWords(flag);
   const emergency = emergencyOf(flag);
   return (
-    <View style={[styles.banner, emergency && styles.aboveLink]}>
+    <View
+      testID="high-flag"
+      style={[styles.banner, emergency && styles.aboveLink]}>
       <Gradient
         colors={dangerGradient}
         direction="across"

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Answer} from '../../models/enums';
 import {AppText, Label} from '../generic/AppText';
 import {Button, ButtonRow} from '../generic/Button';
 import {Panel} from '../generic/Panel';
+import {Spread} from '../generic/Spread';
 import {useAnnouncement} from '../generic/useAnnouncement';
 
 const replies = ['yes', 'no', 'not_sure'] as const;
@@ -27,12 +28,12 @@ export function Question({
   useAnnouncement(position > 1 ? question : undefined);
   return (
     <Panel>
-      <View style={styles.heading}>
+      <Spread>
         <Label role="heading">{t('advice.narrowDown')}</Label>
         <AppText variant="caption" color="muted">
           {t('common.position', {number: position, total})}
         </AppText>
-      </View>
+      </Spread>
       <AppText style={styles.question}>{question}</AppText>
       <ButtonRow>
         {replies.map(reply => (
@@ -50,11 +51,6 @@ export function Question({
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
   // Room for two lines keeps the buttons under the thumb from one question to the next.
   question: {minHeight: 44},
 });

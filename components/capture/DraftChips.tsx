@@ -9,7 +9,6 @@ import {editDraft} from '../../store/workflows';
 import {space} from '../../stylesheets/spacing';
 import {Label} from '../generic/AppText';
 import {Chip, ChipRow} from '../generic/Chip';
-import {showSaveFailure} from '../generic/toasts';
 
 interface Props {
   mode: Mode;
@@ -23,7 +22,7 @@ export function DraftChips({mode, draft}: Props): ReactElement {
   const hintedMethod = draft?.hints && t(`names.method.${draft.hints.method}`);
 
   function edit(changes: Parameters<typeof editDraft>[1]): void {
-    dispatch(editDraft(mode, changes)).catch(showSaveFailure);
+    dispatch(editDraft(mode, changes));
   }
 
   return (

@@ -53,7 +53,6 @@ export function useDraftPhotos(mode: Mode): DraftPhotoSet {
         t('failures.camera'),
       ),
     pick: () => add(photoLibrary.pick(room), t('failures.library')),
-    remove: name =>
-      dispatch(removeDraftPhoto(mode, name)).catch(showSaveFailure),
+    remove: name => dispatch(removeDraftPhoto(mode, name)),
   };
 }

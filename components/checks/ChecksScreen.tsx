@@ -6,11 +6,13 @@ import type {Problem} from '../../playbook';
 import {useAppSelector} from '../../store/hooks';
 import {selectDraft} from '../../store/selectors';
 import {Disclaimer} from '../advice/Disclaimer';
+import {EmergencyButton} from '../advice/EmergencyButton';
 import {FirstAid} from '../advice/FirstAid';
 import {NarrowDown} from '../advice/NarrowDown';
 import {AppText, Title} from '../generic/AppText';
 import {Page} from '../generic/Page';
 import {Screen} from '../generic/Screen';
+import {Spread} from '../generic/Spread';
 import type {ScreenProps} from '../routes';
 
 /** First aid and the questions for the symptoms picked in Capture, with no analysis. */
@@ -29,7 +31,10 @@ export function ChecksScreen({route}: ScreenProps<'Checks'>): ReactElement {
     <Screen footer={<Disclaimer />}>
       <Page>
         <View>
-          <Title>{t(`names.setup.${setup}`)}</Title>
+          <Spread>
+            <Title>{t(`names.setup.${setup}`)}</Title>
+            <EmergencyButton />
+          </Spread>
           <AppText variant="secondary" color="muted">
             {t('checks.notAnAnalysis')}
           </AppText>

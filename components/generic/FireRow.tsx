@@ -1,5 +1,3 @@
-import {format} from 'date-fns/format';
-import {isThisYear} from 'date-fns/isThisYear';
 import CircleCheck from 'lucide-static/icons/circle-check.svg';
 import Circle from 'lucide-static/icons/circle.svg';
 import MapPin from 'lucide-static/icons/map-pin.svg';
@@ -12,6 +10,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Photo} from './Photo';
+import {shortDate} from './shortDate';
 import {Stars} from './Stars';
 import {Touchable} from './Touchable';
 
@@ -25,7 +24,6 @@ interface Props {
 function Row({fire: {entry, analysis}, onPress, checked}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const datePattern = isThisYear(entry.createdAt) ? 'd MMM' : 'd MMM yyyy';
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -46,7 +44,7 @@ function Row({fire: {entry, analysis}, onPress, checked}: Props): ReactElement {
             {entry.title}
           </AppText>
           <AppText variant="caption" color="muted">
-            {format(entry.createdAt, datePattern)}
+            {shortDate(entry.createdAt)}
           </AppText>
         </View>
         <AppText variant="secondary">

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useRef,
   type ReactElement,
@@ -24,13 +25,13 @@ export function Page({top, children}: PageProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
-  function scrollTo(part: View | null): void {
+  const scrollTo = useCallback((part: View | null): void => {
     if (part && content.current) {
       part.measureLayout(content.current, (_x, y) =>
         scroller.current?.scrollTo({y: y - space.page, animated: false}),
       );
     }
-  }
+  }, []);
 
   return (
     <ScrollToContext value={scrollTo}>

@@ -6,6 +6,7 @@ import {SwiperFlatList} from 'react-native-swiper-flatlist';
 import {scrims} from '../../stylesheets/palettes';
 import {corners, space} from '../../stylesheets/spacing';
 import {Label} from './AppText';
+import {EmptyHearth} from './EmptyHearth';
 import {Photo} from './Photo';
 import {Touchable} from './Touchable';
 
@@ -16,6 +17,13 @@ export function PhotoPager({photoUris}: {photoUris: string[]}): ReactElement {
   const window = useWindowDimensions();
   const size = {width: window.width, height: Math.round(window.height * 0.22)};
   const total = photoUris.length;
+  if (total === 0) {
+    return (
+      <View style={styles.noPhoto}>
+        <EmptyHearth width={120} />
+      </View>
+    );
+  }
   return (
     <SwiperFlatList
       data={photoUris}
@@ -38,6 +46,7 @@ export function PhotoPager({photoUris}: {photoUris: string[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  noPhoto: {alignItems: 'center', paddingTop: space.section},
   position: {
     position: 'absolute',
     right: space.small,

@@ -1,14 +1,15 @@
 import CircleAlert from 'lucide-static/icons/circle-alert.svg';
-import type {ReactElement, Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {useEffect, useRef, useState, type ReactElement, type Ref} from 'react';
+import {Keyboard, TextInput, View, type TextInputProps} from 'react-native';
 import {corners, space, TOUCH_TARGET} from '../../stylesheets/spacing';
 import {themedStyles, usePalette} from '../../stylesheets/theme';
 import {inputType} from '../../stylesheets/typography';
 import {AppText, Label} from './AppText';
 import {Icon} from './Icon';
+import {useScrollTo} from './Page';
 import {useAnnouncement} from './useAnnouncement';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
   ref?: Ref<TextInput>;
@@ -17,13 +18,32 @@ interface Props extends Omit<TextInputProps, 'style'> {
 export function TextField({label, error, ...rest}: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const scrollTo = useScrollTo();
+  const field = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
+
+  // The keyboard shrinks the page, which can leave the field being typed in out of view.
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const reveal = (): void => scrollTo(field.current);
+    if (Keyboard.isVisible()) {
+      reveal();
+    }
+    const opening = Keyboard.addListener('keyboardDidShow', reveal);
+    return (): void => opening.remove();
+  }, [isFocused, scrollTo]);
+
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       <Label>{label}</Label>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.muted}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           rest.multiline && styles.multiline,

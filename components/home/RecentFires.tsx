@@ -11,6 +11,7 @@ import {EmptyHearth} from '../generic/EmptyHearth';
 import {FireRow} from '../generic/FireRow';
 import {LinkButton} from '../generic/LinkButton';
 import {EdgeToEdge} from '../generic/Page';
+import {Spread} from '../generic/Spread';
 
 const RECENT_COUNT = 3;
 
@@ -33,14 +34,14 @@ export function RecentFires(): ReactElement {
     );
   }
   return (
-    <View>
-      <View style={styles.heading}>
+    <View style={styles.recent}>
+      <Spread>
         <Heading>{t('home.recent')}</Heading>
         <LinkButton
           label={t('home.seeAll')}
           onPress={() => navigation.navigate('Tabs', {screen: 'Log'})}
         />
-      </View>
+      </Spread>
       <EdgeToEdge>
         {recent.map(fire => (
           <FireRow
@@ -57,11 +58,5 @@ export function RecentFires(): ReactElement {
 const styles = StyleSheet.create({
   empty: {alignItems: 'center', paddingTop: space.section},
   emptyMessage: {marginTop: space.page, textAlign: 'center'},
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginTop: -space.small,
-  },
+  recent: {marginTop: -space.small},
 });

@@ -55,7 +55,7 @@ function UnfinishedRow({analysis}: {analysis: Analysis}): ReactElement {
   const [confirming, setConfirming] = useState(false);
   const {id, mode, status, photoUris} = analysis;
   const words = {
-    kind: t(`home.kind.${mode}`),
+    kind: t(`names.kind.${mode}`),
     status: t(`home.status.${status}`),
   };
 

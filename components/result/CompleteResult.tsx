@@ -15,7 +15,6 @@ import {Button, ButtonRow} from '../generic/Button';
 import {Page} from '../generic/Page';
 import {PhotoPager} from '../generic/PhotoPager';
 import {Screen} from '../generic/Screen';
-import {showSaveFailure} from '../generic/toasts';
 import {SetupCheck} from './SetupCheck';
 import {SetupHeading} from './SetupHeading';
 
@@ -37,7 +36,7 @@ export function CompleteResult({analysis, onDiagnose}: Props): ReactElement {
   const isEmergency = clearEmergencies(flags).length > 0;
 
   function diagnoseAgain(): void {
-    dispatch(startDiagnosisFrom(analysis.id)).catch(showSaveFailure);
+    dispatch(startDiagnosisFrom(analysis.id));
     onDiagnose();
   }
 
@@ -84,7 +83,7 @@ export function CompleteResult({analysis, onDiagnose}: Props): ReactElement {
         <LesserFlags flags={flags} />
         <SetupHeading
           analysis={analysis}
-          withThumbnail={hasFlags}
+          withThumbnail={hasFlags && analysis.photoUris.length > 0}
           onChange={entry ? undefined : chooseSetup}
         />
         {!entry && <SetupCheck analysis={analysis} onChoose={chooseSetup} />}

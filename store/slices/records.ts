@@ -23,9 +23,6 @@ export const recordsSlice = createSlice({
     analysisRemoved(records, {payload: id}: PayloadAction<string>) {
       delete records.analyses[id];
     },
-    entrySet(records, {payload: entry}: PayloadAction<LogEntry>) {
-      records.entries[entry.id] = entry;
-    },
     entryRemoved(records, {payload: id}: PayloadAction<string>) {
       delete records.entries[id];
     },
@@ -33,7 +30,7 @@ export const recordsSlice = createSlice({
       delete records.entries[fire.entry.id];
       delete records.analyses[fire.analysis.id];
     },
-    fireRestored(records, {payload: fire}: PayloadAction<LoggedFire>) {
+    fireSet(records, {payload: fire}: PayloadAction<LoggedFire>) {
       records.entries[fire.entry.id] = fire.entry;
       records.analyses[fire.analysis.id] = fire.analysis;
     },
@@ -47,10 +44,9 @@ export const recordsSlice = createSlice({
 export const {
   analysisSet,
   analysisRemoved,
-  entrySet,
   entryRemoved,
   fireRemoved,
-  fireRestored,
+  fireSet,
   settingsSet,
   recordsReplaced,
 } = recordsSlice.actions;

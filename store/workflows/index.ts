@@ -12,6 +12,6 @@ export {
   reuseSetup,
   startDiagnosisFrom,
 } from './drafts';
-export {deleteEntry, saveEntry} from './entries';
+export {deleteEntry, holdForm, saveEntry} from './entries';
 export {importPhoto, releasePhotos} from './photos';
 export {changeSettings, deleteAllData} from './settings';

@@ -17,7 +17,9 @@ export function removeUnusedPhotos(names: string[]): Workflow {
   return async (_dispatch, getState, {photoFiles}) => {
     const inUse = selectPhotosInUse(getState());
     try {
-      await photoFiles.remove(names.filter(name => !inUse.has(name)));
+      await photoFiles.remove(
+        [...new Set(names)].filter(name => !inUse.has(name)),
+      );
     } catch {
       // The next launch sweeps up a file that is left.
     }

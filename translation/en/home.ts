@@ -9,7 +9,6 @@ export const home = {
   seeAll: 'See all',
   noFires: 'No fires logged yet',
   unfinished: 'Pick up where you left off',
-  kind: {setup: 'Setup analysis', diagnose: 'Diagnosis'},
   status: {
     draft: 'Draft, not sent yet',
     pending: 'Analyzing…',

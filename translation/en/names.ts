@@ -1,6 +1,7 @@
 export const names = {
   tab: {Home: 'Home', Log: 'Log', Guides: 'Guides'},
   mode: {setup: 'Analyze setup', diagnose: 'Diagnose a burning fire'},
+  kind: {setup: 'Setup analysis', diagnose: 'Diagnosis'},
   setup: {
     open_fireplace: 'Open fireplace',
     insert: 'Fireplace insert',

@@ -1,0 +1,31 @@
+export const entryForm = {
+  defaultTitle: {
+    morning: '{{weekday}} morning fire',
+    afternoon: '{{weekday}} afternoon fire',
+    evening: '{{weekday}} evening fire',
+  },
+  noTitle: 'Enter a title',
+  tooLong: 'Too long by {{excess}}. The limit is {{limit}} characters.',
+  clearRating: 'Clear',
+  clearRatingSpoken: 'Clear rating',
+  placeExample: 'Such as Living room or Back yard',
+  notesExample: 'The wood, the weather, what to try next time',
+  addPhoto: 'Add photo',
+  replacePhoto: 'Replace photo {{number}}',
+  useLocation: 'Use current location',
+  removeLocation: 'Remove location',
+  locationProblem: {
+    denied: 'Location is not allowed for Ingle. Type a place instead.',
+    unavailable:
+      'Your location could not be found. Check that location is on, or type a place.',
+  },
+  save: 'Save',
+  saveWithLocation: 'Save with current location',
+  saveWithoutLocation: 'Save without location',
+  saved: 'Saved to your log',
+  savedWithoutLocation: 'Saved without a location, which could not be read.',
+  leaveTitle: 'Discard your changes?',
+  leaveMessage: 'What you changed here has not been saved.',
+  leave: 'Discard changes',
+  stay: 'Keep editing',
+};
