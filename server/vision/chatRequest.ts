@@ -1,5 +1,6 @@
 import type OpenAI from 'openai';
 import {z} from 'zod';
+import type {Mode} from '../../models/enums';
 import type {AnalysisRequest} from '../../models/request';
 import {observationSchema} from '../../playbook';
 import type {VisionSettings} from '../settings';
@@ -7,11 +8,21 @@ import {describeRequest, instructionsFor} from './prompt';
 
 export type ChatRequest = OpenAI.ChatCompletionCreateParamsNonStreaming;
 
-/** Several times the longest observation. It stops a model that repeats itself. */
-const MAX_OUTPUT_TOKENS = 1500;
+/**
+ * Room for an indented answer with eight hazards. A weak model that recites the
+ * prompt's whole list of them runs out, and so fails instead of raising alarms.
+ */
+const MAX_OUTPUT_TOKENS = 500;
 
-// Some providers reject a schema that names its dialect.
-const outputSchema = {...z.toJSONSchema(observationSchema), $schema: undefined};
+/** Some providers reject a schema that names its dialect. */
+function toJsonSchema(schema: z.ZodType): Record<string, unknown> {
+  return {...z.toJSONSchema(schema), $schema: undefined};
+}
+
+const outputSchemas: Record<Mode, Record<string, unknown>> = {
+  setup: toJsonSchema(observationSchema.omit({causes: true})),
+  diagnose: toJsonSchema(observationSchema),
+};
 
 function imagePart(photo: Buffer): OpenAI.ChatCompletionContentPartImage {
   return {
@@ -34,7 +45,11 @@ export function buildChatRequest(
     stream: false,
     response_format: {
       type: 'json_schema',
-      json_schema: {name: 'observation', strict: true, schema: outputSchema},
+      json_schema: {
+        name: 'observation',
+        strict: true,
+        schema: outputSchemas[request.mode],
+      },
     },
     messages: [
       {role: 'system', content: instructionsFor(request.mode)},

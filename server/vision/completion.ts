@@ -16,6 +16,11 @@ const completionSchema = z.object({
 });
 type Completion = z.infer<typeof completionSchema>;
 
+/** Only a diagnosis asks for causes. */
+const answerSchema = observationSchema.extend({
+  causes: observationSchema.shape.causes.default([]),
+});
+
 function parse<Value>(schema: z.ZodType<Value>, text: string): Value {
   const result = schema.safeParse(parseJson(text));
   if (!result.success) {
@@ -40,5 +45,5 @@ export function readObservation({choices}: Completion): Observation {
       message: 'The vision model’s answer was cut off at its token limit.',
     });
   }
-  return parse(observationSchema, message?.content ?? '');
+  return parse(answerSchema, message?.content ?? '');
 }

@@ -69,11 +69,10 @@ const suitableMethods = Object.fromEntries(
   knownSetups.map(setup => [setup, methodsFor(setup).join(', ')]),
 );
 
-const causes: Record<Mode, string> = {
-  setup: 'always [].',
-  diagnose: `up to three reasons why this fire burns poorly, likeliest first. Only those that the photos show, or [].
-${listSigns(observableCauses)}`,
-};
+const causesField = `
+causes: up to three reasons why this fire burns poorly, likeliest first. Only those that the photos show, or [].
+${listSigns(observableCauses)}
+`;
 
 const summaries: Record<Mode, string> = {
   setup: 'why that method suits what you see, and how to use the fuel in view',
@@ -107,9 +106,7 @@ ${list(suitableMethods)}
 
 hazards: every danger that you can see, once each, or []. Each has a code, a certainty ("clear" if you plainly see it, "possible" if you suspect it) and seen (what and where, in at most six words). The codes:
 ${listSigns(observableHazards)}
-
-causes: ${causes[mode]}
-
+${mode === 'diagnose' ? causesField : ''}
 summary: one or two short sentences to the owner, at most 25 words of plain American English: ${summaries[mode]}. If the subject is not solid_fuel, say only what you see. Say nothing about dampers, vents, measurements or safety, and never call anything safe.`;
 }
 

@@ -1,21 +1,21 @@
 import * as enums from '../../models/enums';
 import {analysisRequestSchema} from '../../models/request';
-import {
-  observableCauses,
-  observableHazards,
-  observationSchema,
-} from '../../playbook';
+import {observableCauses, observableHazards} from '../../playbook';
 import {buildChatRequest} from '../../server/vision/chatRequest';
 import {describeRequest, instructionsFor} from '../../server/vision/prompt';
 
 /** The request as it goes over the wire. */
-function sent(extraFields = {}) {
+function sent({mode = 'setup', extraFields = {}} = {}) {
   const chat = buildChatRequest(
     [Buffer.from('one'), Buffer.from('two')],
-    analysisRequestSchema.parse({mode: 'setup'}),
+    analysisRequestSchema.parse({mode}),
     {baseUrl: '', model: 'vision', extraFields},
   );
   return JSON.parse(JSON.stringify(chat));
+}
+
+function schemaFor(mode: enums.Mode) {
+  return sent({mode}).response_format.json_schema.schema;
 }
 
 function schemasIn(schema) {
@@ -32,16 +32,18 @@ describe('the request', () => {
   });
 
   test('carries the operator’s extra fields', () => {
-    expect(sent({reasoning_effort: 'none'}).reasoning_effort).toBe('none');
+    const extraFields = {reasoning_effort: 'none', max_completion_tokens: 900};
+
+    expect(sent({extraFields})).toMatchObject(extraFields);
   });
 
   test('asks not to be stored, whatever the extra fields say', () => {
-    expect(sent({store: true}).store).toBe(false);
+    expect(sent({extraFields: {store: true}}).store).toBe(false);
   });
 });
 
 describe('the output schema', () => {
-  const schemas = schemasIn(sent().response_format.json_schema.schema);
+  const schemas = enums.modes.map(schemaFor).flatMap(schemasIn);
 
   test('uses only keywords that every provider takes', () => {
     expect([...new Set(schemas.flatMap(Object.keys))].sort()).toEqual([
@@ -52,6 +54,11 @@ describe('the output schema', () => {
       'required',
       'type',
     ]);
+  });
+
+  test('asks for causes only when diagnosing', () => {
+    expect(schemaFor('diagnose').required).toContain('causes');
+    expect(schemaFor('setup').required).not.toContain('causes');
   });
 
   test('requires every field, as strict mode demands', () => {
@@ -66,7 +73,7 @@ describe('the output schema', () => {
 describe('the prompt', () => {
   test.each(enums.modes)('defines every field and value in %s mode', mode => {
     const terms = [
-      ...Object.keys(observationSchema.shape),
+      ...schemaFor(mode).required,
       ...enums.subjects,
       ...enums.setupTypes,
       ...enums.fuelTypes,

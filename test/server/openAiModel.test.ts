@@ -49,6 +49,12 @@ test('one call gives the model’s observation', async () => {
   expect(calls).toHaveLength(1);
 });
 
+test('a setup answer needs no causes', async () => {
+  const {outcome} = await observeWith([answers({...stove, causes: undefined})]);
+
+  expect(outcome.causes).toEqual([]);
+});
+
 test('the key is sent as a bearer token', async () => {
   const {calls} = await observeWith([answers(stove)], {apiKey: 'ours'});
 
