@@ -24,10 +24,11 @@ function nameOf(seen: {setupType: string; subject?: string}): string {
 }
 
 export function describeTrial(trial: Trial): string {
-  const {label, advice, failure, milliseconds} = trial;
+  const {label, advice, failure, milliseconds, outputTokens} = trial;
   const outcome = advice ? `saw ${nameOf(advice)}` : `failed with ${failure}`;
   const seconds = (milliseconds / 1000).toFixed(1);
-  return `${label.file}: labelled ${nameOf(label)}, ${outcome} in ${seconds} s`;
+  const tokens = outputTokens ? ` and ${outputTokens} tokens` : '';
+  return `${label.file}: labelled ${nameOf(label)}, ${outcome} in ${seconds} s${tokens}`;
 }
 
 /** Labels name hazards in words, so only a reader can tell whether a flag is the right one. */

@@ -1,5 +1,5 @@
 import type {Label} from '../../dev/evaluation/labels';
-import {summaryRows} from '../../dev/evaluation/report';
+import {describeTrial, summaryRows} from '../../dev/evaluation/report';
 import {score} from '../../dev/evaluation/scores';
 import type {Trial} from '../../dev/evaluation/trials';
 import {analysisRequestSchema} from '../../models/request';
@@ -95,6 +95,14 @@ test('a failed analysis counts against the model', () => {
     setupAgrees: {count: 0, of: 1},
     hazardsMissed: {count: 1, of: 1},
   });
+});
+
+test('a progress line gives the tokens, which show an answer that was cut off', () => {
+  expect(
+    describeTrial({...failed({}), failure: 'model_invalid', outputTokens: 500}),
+  ).toBe(
+    'stove.jpg: labelled freestanding_stove, failed with model_invalid in 1.0 s and 500 tokens',
+  );
 });
 
 test('tokens are averaged over the answers that reported them', () => {
