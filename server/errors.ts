@@ -3,7 +3,7 @@ import {MAX_PHOTOS} from '../models/photo';
 
 const failures: Record<ServiceErrorCode, [status: number, message: string]> = {
   bad_request: [400, 'Send a complete multipart/form-data request.'],
-  bad_field: [400, 'A field is not valid JSON.'],
+  bad_field: [400, 'A field is missing or wrong.'],
   no_photo: [400, 'Send at least one JPEG in a file part named photos.'],
   too_many_photos: [400, `Send at most ${MAX_PHOTOS} photos.`],
   not_found: [404, 'This service answers POST /v1/analyze and GET /health.'],
