@@ -1,7 +1,6 @@
 import type {SafetyFlag} from '../models/advice';
-import {emergencyTypes, type EmergencyType, type Units} from '../models/enums';
+import {emergencyTypes, type EmergencyType} from '../models/enums';
 import type {GuideId} from '../models/guide';
-import {inUnits} from '../models/units';
 import {isWarningCode, warnings} from './hazards';
 
 interface EmergencyPlan {
@@ -12,7 +11,7 @@ interface EmergencyPlan {
   guideId: GuideId | null;
 }
 
-const plans: Record<EmergencyType, EmergencyPlan> = {
+export const emergencyPlans: Record<EmergencyType, EmergencyPlan> = {
   chimney_fire: {
     title: 'Chimney fire',
     signs:
@@ -127,14 +126,6 @@ export const burnFirstAid = [
   'Cover it loosely with plastic wrap. Use no ice or creams.',
   'Get medical advice, and call emergency services for a large or deep burn.',
 ];
-
-export function emergencyPlan(
-  type: EmergencyType,
-  units: Units,
-): EmergencyPlan {
-  const plan = plans[type];
-  return {...plan, steps: plan.steps.map(step => inUnits(step, units))};
-}
 
 /** The emergency whose steps a flag links to, however uncertain the flag is. */
 export function emergencyOf({code}: SafetyFlag): EmergencyType | null {

@@ -2,7 +2,7 @@ import type {Advice} from '../models/advice';
 import type {Method} from '../models/enums';
 import {settingFor} from './airflow';
 import {diagnose} from './diagnosis';
-import {clearEmergencies, emergencyPlan} from './emergencies';
+import {clearEmergencies, emergencyPlans} from './emergencies';
 import {openingPhase, type Situation} from './situation';
 import {stepsFor} from './steps';
 
@@ -44,7 +44,7 @@ export function guidanceFor(situation: Situation, method: Method): Guidance {
   if (!emergency) {
     return everyday;
   }
-  const {title, steps} = emergencyPlan(emergency, situation.units);
+  const {title, steps} = emergencyPlans[emergency];
   return {
     ...everyday,
     steps,

@@ -1,17 +1,17 @@
 export {advise} from './advise';
-export {airflowAt, type Airflow} from './airflow';
+export {airflowAt} from './airflow';
 export {carryFlagsOver} from './carryFlagsOver';
 export {
   burnFirstAid,
   clearEmergencies,
   emergencyNumbers,
   emergencyOf,
-  emergencyPlan,
+  emergencyPlans,
 } from './emergencies';
 export {firstAid} from './firstAid';
 export {guideForDiagnosis, guideForFlag, guideForMethod} from './guides';
 export {methodsFor} from './methods';
-export {narrowDown, type NarrowStep} from './narrowDown';
+export {narrowDown} from './narrowDown';
 export {
   observableCauses,
   observableHazards,

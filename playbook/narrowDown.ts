@@ -27,7 +27,7 @@ import {
 } from './rankCauses';
 import {symptomsOf, type Problem} from './situation';
 
-export type NarrowStep =
+type NarrowStep =
   | {
       kind: 'question';
       cause: string;
@@ -158,7 +158,8 @@ function nextStep(
   const open = questions.find(
     ({code}) => answers[code] === undefined || answers[code] === 'yes',
   );
-  if (!open) {
+  // The other causes' fixes are for wood, so they are no way on for a gas fire.
+  if (!open || answers.gas_fireplace === 'did_not_help') {
     return {
       kind: 'get_help',
       title: 'Stop and get help',
@@ -183,12 +184,27 @@ function nextStep(
   };
 }
 
-/** Where the questions stand after these answers, and the dangers not yet ruled out. */
+function rulesOutAFire(step: NarrowStep): boolean {
+  if (step.kind === 'found') {
+    return step.cause === 'flue_blocked' || step.cause === 'gas_fireplace';
+  }
+  return step.kind !== 'question';
+}
+
+interface Narrowing {
+  step: NarrowStep;
+  /** The dangers not yet ruled out. */
+  warnings: SafetyFlag[];
+  /** False once the answers mean that no settings or lighting steps may be shown. */
+  mayBurn: boolean;
+}
+
+/** Where the questions stand after these answers. */
 export function narrowDown(
   problem: Problem,
   answers: Answers,
   units: Units,
-): {warnings: SafetyFlag[]; step: NarrowStep} {
+): Narrowing {
   const scene = {hearth: hearthOf(problem), lit: true, units};
   const dangers: HazardCode[] = [
     ...dangersToAsk(problem).map(({code}) => code),
@@ -199,5 +215,6 @@ export function narrowDown(
       code => answers[code] === 'not_sure' || answers[code] === 'did_not_help',
     )
     .map(code => possibleFlag(code, scene));
-  return {warnings, step: nextStep(problem, answers, scene)};
+  const step = nextStep(problem, answers, scene);
+  return {step, warnings, mayBurn: !rulesOutAFire(step)};
 }

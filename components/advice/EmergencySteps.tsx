@@ -2,9 +2,7 @@ import Ban from 'lucide-static/icons/ban.svg';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {EmergencyType} from '../../models/enums';
-import {emergencyPlan} from '../../playbook';
-import {useAppSelector} from '../../store/hooks';
-import {selectUnits} from '../../store/selectors';
+import {emergencyPlans} from '../../playbook';
 import {space} from '../../stylesheets/spacing';
 import {AppText, Title} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
@@ -14,7 +12,7 @@ import {EmergencyNumbers} from './EmergencyNumbers';
 import {Steps} from './Steps';
 
 export function EmergencySteps({type}: {type: EmergencyType}): ReactElement {
-  const plan = emergencyPlan(type, useAppSelector(selectUnits));
+  const plan = emergencyPlans[type];
   return (
     <Section>
       <Title color="danger">{plan.title}</Title>

@@ -20,7 +20,7 @@ interface Props {
   onChange: (answers: Answers) => void;
   /** Shown until the answers find a cause, since one cause's cure can worsen another. */
   firstGuess: ReactNode;
-  /** Advice that follows, unless the answers point to an emergency. */
+  /** Advice that follows, unless the answers rule out a fire. */
   children?: ReactNode;
 }
 
@@ -35,7 +35,7 @@ export function NarrowDown({
   const units = useAppSelector(selectUnits);
   const scrollTo = useScrollTo();
   const section = useRef<View>(null);
-  const {step, warnings} = narrowDown(problem, answers, units);
+  const {step, warnings, mayBurn} = narrowDown(problem, answers, units);
 
   function change(next: Answers): void {
     onChange(next);
@@ -81,7 +81,7 @@ export function NarrowDown({
           />
         )}
       </Section>
-      {step.kind !== 'emergency' && children}
+      {mayBurn && children}
     </>
   );
 }

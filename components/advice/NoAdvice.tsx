@@ -22,7 +22,9 @@ export function NoAdvice({
       <Section>
         <Heading>{t(`advice.none.${subject}.title`)}</Heading>
         <Summary analysis={analysis} />
-        <AppText>{t(`advice.none.${subject}.body`)}</AppText>
+        <AppText variant="secondary">
+          {t(`advice.none.${subject}.body`)}
+        </AppText>
         <GuideLink guideId="know-your-setup" label={t('advice.setupGuide')} />
       </Section>
       {needsFirstAid && <FirstAid symptoms={analysis.symptoms} setup={null} />}

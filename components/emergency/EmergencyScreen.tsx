@@ -7,9 +7,7 @@ import Wind from 'lucide-static/icons/wind.svg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {emergencyTypes, type EmergencyType} from '../../models/enums';
-import {burnFirstAid, emergencyPlan} from '../../playbook';
-import {useAppSelector} from '../../store/hooks';
-import {selectUnits} from '../../store/selectors';
+import {burnFirstAid, emergencyPlans} from '../../playbook';
 import {Disclaimer} from '../advice/Disclaimer';
 import {EmergencyNumbers} from '../advice/EmergencyNumbers';
 import {EmergencySteps} from '../advice/EmergencySteps';
@@ -36,7 +34,6 @@ export function EmergencyScreen({
   route,
 }: ScreenProps<'Emergency'>): ReactElement {
   const {t} = useTranslation();
-  const units = useAppSelector(selectUnits);
   const shown = route.params?.type;
   const others = emergencyTypes.filter(type => type !== shown);
   return (
@@ -46,7 +43,7 @@ export function EmergencyScreen({
           <Section>
             <EmergencySteps type={shown} />
             <GuideLink
-              guideId={emergencyPlan(shown, units).guideId}
+              guideId={emergencyPlans[shown].guideId}
               label={t('emergency.afterward')}
             />
           </Section>
@@ -61,7 +58,7 @@ export function EmergencyScreen({
           <Heading>{t(shown ? 'emergency.other' : 'emergency.which')}</Heading>
           <EdgeToEdge>
             {others.map(type => {
-              const {title, signs} = emergencyPlan(type, units);
+              const {title, signs} = emergencyPlans[type];
               return (
                 <ListRow
                   key={type}

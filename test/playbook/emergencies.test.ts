@@ -7,7 +7,7 @@ import {
 import {
   clearEmergencies,
   emergencyOf,
-  emergencyPlan,
+  emergencyPlans,
   firstAid,
 } from '../../playbook';
 import {analyze, clear, diagnose, receive} from './examples';
@@ -19,7 +19,7 @@ describe('a clear emergency', () => {
       {mode},
     );
     expect(clearEmergencies(advice.safetyFlags)).toEqual(['hopper_fire']);
-    expect(advice.steps).toEqual(emergencyPlan('hopper_fire', 'metric').steps);
+    expect(advice.steps).toEqual(emergencyPlans['hopper_fire'].steps);
   });
 
   test('replaces the vent setting and the fixes', () => {
@@ -28,7 +28,7 @@ describe('a clear emergency', () => {
     ).toMatchObject({
       airVents: 'not_applicable',
       diagnosis: 'Chimney fire',
-      fixes: emergencyPlan('chimney_fire', 'metric').steps,
+      fixes: emergencyPlans['chimney_fire'].steps,
     });
   });
 
@@ -51,7 +51,7 @@ describe('a clear emergency', () => {
     ['co_suspected', 'Never silence the alarm and carry on.'],
     ['hopper_fire', 'Never open the hopper lid or the door.'],
   ] as const)('such as %s warns “%s”', (type, warning) => {
-    expect(emergencyPlan(type, 'metric').never).toContain(warning);
+    expect(emergencyPlans[type].never).toContain(warning);
   });
 
   test('counts with no hearth in the photo', () => {
@@ -68,13 +68,13 @@ describe('a clear emergency', () => {
         {code: 'Overfire', severity: 'critical', message: 'It glows.'},
       ],
     });
-    expect(steps).toEqual(emergencyPlan('overfire', 'metric').steps);
+    expect(steps).toEqual(emergencyPlans['overfire'].steps);
   });
 
   test.each(emergencyTypes)(
     'such as %s starts with getting people out, then calling',
     type => {
-      const {steps} = emergencyPlan(type, 'metric');
+      const {steps} = emergencyPlans[type];
       expect(steps.slice(0, 3).join(' ')).toMatch(
         /^(Get|Send) everyone.*call/i,
       );

@@ -6,7 +6,7 @@ import {
 } from '../../models/enums';
 import {
   airflowAt,
-  emergencyPlan,
+  emergencyPlans,
   firstAid,
   methodsFor,
   observableHazards,
@@ -60,7 +60,7 @@ const checks = [null, ...knownSetups].flatMap(setup =>
   symptomPicks.flatMap(symptoms => firstAid(symptoms, setup, 'metric').steps),
 );
 const emergencySteps = emergencyTypes.flatMap(
-  type => emergencyPlan(type, 'metric').steps,
+  type => emergencyPlans[type].steps,
 );
 
 const sentences = [

@@ -48,6 +48,32 @@ test('Yes to a danger sign puts the emergency steps in place of the advice', asy
   expect(screen.queryByText('Damper and vents')).toBeNull();
 });
 
+test('a blocked flue takes the lighting steps away', async () => {
+  await answerAboutSmoke('No', 'No', 'Yes');
+  expect(screen.queryByText(/^Next time/)).toBeNull();
+});
+
+describe('a fireplace that turns out to be gas', () => {
+  beforeEach(async () => {
+    const {analysisClient} = await renderApp();
+    analysisClient.observe({setupType: 'open_fireplace', fire: 'burning'});
+    await diagnose('Smoke into room');
+    while (!screen.queryByText(/artificial gas logs/)) {
+      await press('No');
+    }
+    await press('Yes');
+  });
+
+  test('gets no steps for a wood fire', () => {
+    expect(screen.queryByText(/^Next time/)).toBeNull();
+  });
+
+  test('leads on to help, not to the fixes for wood', async () => {
+    await press('That didn’t help');
+    expect(screen.getByText('Stop and get help')).toBeOnTheScreen();
+  });
+});
+
 test('No to everything ends at getting help', async () => {
   await answerAboutSmoke();
   while (screen.queryByText('Narrow it down')) {
