@@ -31,6 +31,10 @@ function foldedTextOf(entry: LogEntry): string {
   return text;
 }
 
+export function prepareForSearch(fires: LoggedFire[]): void {
+  fires.forEach(({entry}) => foldedTextOf(entry));
+}
+
 /** `fires` come newest first, and those with the same rating stay that way. */
 export function queryLog(fires: LoggedFire[], query: LogQuery): LoggedFire[] {
   const {setup, method, order} = query;

@@ -9,6 +9,7 @@ import {Stars} from '../generic/Stars';
 
 /** With less room than this, at the normal text size, the date stamp drops below the title. */
 const TITLE_ROOM = 160;
+const LONG_TITLE = 36;
 
 export function EntryHeading({entry}: {entry: LogEntry}): ReactElement {
   const styles = useStyles();
@@ -17,7 +18,9 @@ export function EntryHeading({entry}: {entry: LogEntry}): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={[styles.words, {flexBasis: TITLE_ROOM * fontScale}]}>
-        <Title>{title}</Title>
+        <Title variant={title.length > LONG_TITLE ? 'heading' : 'title'}>
+          {title}
+        </Title>
         {rating !== null && <Stars rating={rating} size={19} />}
       </View>
       <View

@@ -43,7 +43,7 @@ export function EntryForm({
   );
   const [fields, setFields] = useState({...opened, ...analysis.heldForm});
   const [triedToSave, setTriedToSave] = useState(false);
-  const location = useLocation();
+  const location = useLocation(change);
   const photoImport = usePhotoImport(analysis.id, fields);
   const saving = useSave(analysis.id, fields, location);
   const inputs = {
@@ -109,6 +109,11 @@ export function EntryForm({
           rating={fields.rating}
           onChange={rating => change({rating})}
         />
+        <PhotosField
+          names={fields.photoUris}
+          photoImport={photoImport}
+          onChange={photoUris => change({photoUris})}
+        />
         <Section>
           <TextField
             ref={inputs.placeLabel}
@@ -122,7 +127,7 @@ export function EntryForm({
           <LocationField
             fields={fields}
             location={location}
-            onChange={change}
+            onRemove={() => change({lat: null, lng: null})}
           />
         </Section>
         <TextField
@@ -133,11 +138,6 @@ export function EntryForm({
           onChangeText={notes => change({notes})}
           error={lengthError('notes')}
           multiline
-        />
-        <PhotosField
-          names={fields.photoUris}
-          photoImport={photoImport}
-          onChange={photoUris => change({photoUris})}
         />
       </Page>
       <FormExit

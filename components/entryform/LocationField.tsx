@@ -17,13 +17,13 @@ import type {FormLocation} from './useLocation';
 interface Props {
   fields: EntryFields;
   location: FormLocation;
-  onChange: (position: Pick<EntryFields, 'lat' | 'lng'>) => void;
+  onRemove: () => void;
 }
 
 export function LocationField({
   fields,
   location,
-  onChange,
+  onRemove,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const coordinates = coordinatesOf(fields);
@@ -34,13 +34,6 @@ export function LocationField({
       : undefined;
   useAnnouncement(problem);
 
-  async function locate(): Promise<void> {
-    const position = await location.read();
-    if (position) {
-      onChange(position);
-    }
-  }
-
   if (coordinates) {
     return (
       <Panel style={styles.found}>
@@ -50,7 +43,7 @@ export function LocationField({
           icon={X}
           color="muted"
           label={t('entryForm.removeLocation')}
-          onPress={() => onChange({lat: null, lng: null})}
+          onPress={onRemove}
         />
       </Panel>
     );
@@ -63,7 +56,7 @@ export function LocationField({
           icon={LocateFixed}
           label={t('entryForm.useLocation')}
           busy={location.isReading}
-          onPress={locate}
+          onPress={location.read}
         />
       )}
       {problem !== undefined && (

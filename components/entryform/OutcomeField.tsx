@@ -19,13 +19,14 @@ export function OutcomeField({outcome, onChange}: Props): ReactElement {
       <Label>{label}</Label>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {outcomes.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`names.outcome.${option}`)}
-            selected={option === outcome}
-            onPress={() => onChange(option === outcome ? null : option)}
-          />
+          <View key={option} style={styles.half}>
+            <Chip
+              role="radio"
+              label={t(`names.outcome.${option}`)}
+              selected={option === outcome}
+              onPress={() => onChange(option === outcome ? null : option)}
+            />
+          </View>
         ))}
       </View>
     </View>
@@ -34,4 +35,5 @@ export function OutcomeField({outcome, onChange}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.small},
+  half: {flexGrow: 1, flexBasis: '40%'},
 });

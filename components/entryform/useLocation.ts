@@ -15,7 +15,9 @@ export interface FormLocation {
   read: () => Promise<Position | undefined>;
 }
 
-export function useLocation(): FormLocation {
+export function useLocation(
+  onFound: (position: Position) => void,
+): FormLocation {
   const {locator} = useServices();
   const [isReading, setIsReading] = useState(false);
   const [outcome, setOutcome] = useState<LocationReading['outcome']>();
@@ -25,9 +27,15 @@ export function useLocation(): FormLocation {
     const reading = await locator.read();
     setIsReading(false);
     setOutcome(reading.outcome);
-    return reading.outcome === 'found'
-      ? {lat: roundCoordinate(reading.lat), lng: roundCoordinate(reading.lng)}
-      : undefined;
+    if (reading.outcome !== 'found') {
+      return undefined;
+    }
+    const position = {
+      lat: roundCoordinate(reading.lat),
+      lng: roundCoordinate(reading.lng),
+    };
+    onFound(position);
+    return position;
   }
 
   return {isReading, outcome, read};

@@ -37,7 +37,8 @@ export function Chip({
         {selected && <Icon shape={Check} color={color} size={15} />}
         <AppText
           variant={selected ? 'secondaryStrong' : 'secondary'}
-          color={color}>
+          color={color}
+          style={styles.label}>
           {label}
         </AppText>
         {trailingIcon && <Icon shape={trailingIcon} color={color} size={15} />}
@@ -64,8 +65,10 @@ export function ChipRow({children}: {children: ReactNode}): ReactElement {
 const useStyles = themedStyles(palette => ({
   target: {minHeight: TOUCH_TARGET, paddingVertical: 6},
   chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.tight,
     minHeight: 36,
     paddingHorizontal: space.medium,
@@ -74,6 +77,7 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.outline,
   },
   selected: {backgroundColor: palette.accent, borderColor: palette.accent},
+  label: {flexShrink: 1, textAlign: 'center'},
   scroller: {flexGrow: 0, flexShrink: 0},
   row: {gap: space.small, paddingHorizontal: space.page},
 }));

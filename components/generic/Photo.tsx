@@ -58,6 +58,6 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: palette.panel,
+    backgroundColor: palette.hairline,
   },
 }));

@@ -12,6 +12,7 @@ import {Icon} from '../generic/Icon';
 import {SearchField} from '../generic/SearchField';
 import {useAnnouncement} from '../generic/useAnnouncement';
 import {LogFilters} from './LogFilters';
+import {useSearchPreparation} from './useSearchPreparation';
 
 /** How many screens of rows stay mounted. The default of 21 would hold 200 photos in memory. */
 const MOUNTED_SCREENS = 5;
@@ -35,6 +36,7 @@ export function FireBrowser({
   const {t} = useTranslation();
   const [query, setQuery] = useState(wholeLog);
   const matches = useMemo(() => queryLog(fires, query), [fires, query]);
+  useSearchPreparation(fires);
   useAnnouncement(matches.length === 0 ? t('log.noMatch') : undefined);
 
   const header = (

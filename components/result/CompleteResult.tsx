@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CompleteAnalysis} from '../../models/analysis';
+import type {Mode} from '../../models/enums';
 import {clearEmergencies} from '../../playbook';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectEntryOf} from '../../store/selectors';
@@ -20,10 +21,10 @@ import {SetupHeading} from './SetupHeading';
 
 interface Props {
   analysis: CompleteAnalysis;
-  onDiagnose: () => void;
+  onCapture: (mode: Mode) => void;
 }
 
-export function CompleteResult({analysis, onDiagnose}: Props): ReactElement {
+export function CompleteResult({analysis, onCapture}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -37,7 +38,7 @@ export function CompleteResult({analysis, onDiagnose}: Props): ReactElement {
 
   function diagnoseAgain(): void {
     dispatch(startDiagnosisFrom(analysis.id));
-    onDiagnose();
+    onCapture('diagnose');
   }
 
   function openLog(): void {
@@ -86,7 +87,13 @@ export function CompleteResult({analysis, onDiagnose}: Props): ReactElement {
           withThumbnail={hasFlags && analysis.photoUris.length > 0}
           onChange={entry ? undefined : chooseSetup}
         />
-        {!entry && <SetupCheck analysis={analysis} onChoose={chooseSetup} />}
+        {!entry && (
+          <SetupCheck
+            analysis={analysis}
+            onChoose={chooseSetup}
+            onRetake={() => onCapture(analysis.mode)}
+          />
+        )}
         {!isEmergency && <AdviceBody analysis={analysis} />}
       </Page>
       {choosing && (

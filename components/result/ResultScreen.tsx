@@ -21,7 +21,7 @@ export function ResultScreen({
     return (
       <CompleteResult
         analysis={analysis}
-        onDiagnose={() => navigation.replace('Capture', {mode: 'diagnose'})}
+        onCapture={mode => navigation.replace('Capture', {mode})}
       />
     );
   }

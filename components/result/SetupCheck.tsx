@@ -17,10 +17,15 @@ import {ProgressBar} from './ProgressBar';
 interface Props {
   analysis: CompleteAnalysis;
   onChoose: () => void;
+  onRetake: () => void;
 }
 
 /** Asks the user to confirm a doubtful setup, and shows how a correction is going. */
-export function SetupCheck({analysis, onChoose}: Props): ReactElement | null {
+export function SetupCheck({
+  analysis,
+  onChoose,
+  onRetake,
+}: Props): ReactElement | null {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {id, setupType} = analysis;
@@ -73,7 +78,14 @@ export function SetupCheck({analysis, onChoose}: Props): ReactElement | null {
     <Panel>
       <AppText variant="bodyStrong">{t('result.notSure')}</AppText>
       <ButtonRow>
-        {setupType !== 'unknown' && (
+        {setupType === 'unknown' ? (
+          <Button
+            fill
+            kind="secondary"
+            label={t('result.retake')}
+            onPress={onRetake}
+          />
+        ) : (
           <Button
             fill
             kind="secondary"

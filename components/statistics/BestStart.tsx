@@ -33,19 +33,12 @@ export function BestStart({records}: {records: MethodRecord[]}): ReactElement {
 
   const {firstTries, starts, example} = best;
   const {entry, analysis} = example;
-  const method = t(`names.method.${best.method}`);
   const fuels = fuelsOnHand(analysis);
   return (
     <Panel>
       <Label>{t('whatWorked.best')}</Label>
-      <Heading>
-        {fuels.length > 0
-          ? t('whatWorked.methodWithFuels', {
-              method,
-              fuels: fuelList(fuels).toLowerCase(),
-            })
-          : method}
-      </Heading>
+      <Heading>{t(`names.method.${best.method}`)}</Heading>
+      {fuels.length > 0 && <AppText>{fuelList(fuels)}</AppText>}
       <AppText variant="secondary">
         {t('whatWorked.record', {firstTries, starts})}
       </AppText>

@@ -3,8 +3,6 @@ import type {RootState} from '../slices';
 import type {RowEngine} from './rowEngine';
 import {FORMAT_VERSION} from './rows';
 
-export {toRows} from './rows';
-
 /** How a workflow waits for storage. */
 export interface Persistence {
   /** Writes now and never rejects. A change that fails stays in the state and goes with the next write. */

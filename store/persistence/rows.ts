@@ -33,11 +33,3 @@ export function serialize(records: StoredRecord[]): Record<string, string> {
     ]),
   );
 }
-
-/** The rows that hold a log, ready for `RowStorage.setMany`. */
-export function toRows(log: {
-  analyses: Analysis[];
-  entries: LogEntry[];
-}): Record<string, string> {
-  return serialize([...log.analyses, ...log.entries]);
-}

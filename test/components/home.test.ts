@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {analyzeSetup} from '../support/analyze';
+import {fire} from '../support/fire';
+import {openLog, shownOf} from '../support/log';
 import {press, renderApp} from '../support/renderApp';
 
 test('an unsaved result can be continued from Home', async () => {
@@ -34,4 +36,19 @@ test('a mode’s button returns to its pending analysis', async () => {
   await press('Back');
   await press('Analyze setup');
   expect(screen.getByText('Reading your setup…')).toBeOnTheScreen();
+});
+
+test('Home shows the last three fires', async () => {
+  const days = ['01', '02', '03', '04'];
+  await openLog(
+    ...days.map(day => fire(day, {createdAt: `2026-03-${day}T12:00:00.000Z`})),
+  );
+  await press('Home', 'tab');
+  expect(shownOf(...days)).toEqual(['04', '03', '02']);
+});
+
+test('with no fires, Home leads to the guides', async () => {
+  await renderApp();
+  await press('Browse the guides');
+  expect(screen.getByLabelText('Search the guides')).toBeOnTheScreen();
 });

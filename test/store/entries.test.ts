@@ -58,7 +58,13 @@ describe('saving', () => {
     const added = await phone.dispatch(importPhoto(SHOT));
     const {entry, analysis} = await phone.logFire({photoUris: [added]});
     await phone.dispatch(saveEntry(analysis.id, {...entry, photoUris: []}));
-    expect(phone.photoNames()).toEqual(analysis.photoUris);
+    expect(phone.photoNames()).toEqual([]);
+  });
+
+  test('an analyzed photo that the entry leaves out is deleted', async () => {
+    const phone = await openPhone();
+    await phone.logFire({photoUris: []});
+    expect(phone.photoNames()).toEqual([]);
   });
 
   test('an analysis without a result can’t be saved', async () => {

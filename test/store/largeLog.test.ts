@@ -20,9 +20,9 @@ test('a 700-entry log survives a save and a restart under Android’s row limit'
 
 test('a save writes only its own row', async () => {
   const phone = await openPhone(await servicesWith(fires));
-  const {id} = await phone.analyze();
+  const {id, photoUris} = await phone.analyze();
   const write = jest.spyOn(phone.storage, 'setMany');
-  await phone.dispatch(saveEntry(id, entryFields));
+  await phone.dispatch(saveEntry(id, {...entryFields, photoUris}));
   expect(write.mock.calls.flatMap(([rows]) => Object.keys(rows))).toEqual([
     entryKey(id),
   ]);

@@ -1,8 +1,8 @@
 import {createFakeServices, type FakeServices} from '../../dev/fakes';
+import {toRows} from '../../dev/samples/toRows';
 import type {Mode} from '../../models/enums';
 import type {EntryFields, LoggedFire} from '../../models/logEntry';
 import {openStore} from '../../store';
-import {toRows} from '../../store/persistence';
 import {selectAnalysis, selectDraft, selectFire} from '../../store/selectors';
 import {addDraftPhoto, saveEntry, submitAnalysis} from '../../store/workflows';
 
@@ -29,12 +29,7 @@ export function copyOfDisk({storage, photoFiles}: FakeServices) {
 
 export async function servicesWith(fires: LoggedFire[]) {
   const services = createFakeServices();
-  await services.storage.setMany(
-    toRows({
-      analyses: fires.map(fire => fire.analysis),
-      entries: fires.map(fire => fire.entry),
-    }),
-  );
+  await services.storage.setMany(toRows(fires));
   for (const {entry, analysis} of fires) {
     for (const name of [...entry.photoUris, ...analysis.photoUris]) {
       services.photoFiles.files.set(name, SHOT);

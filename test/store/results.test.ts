@@ -177,7 +177,8 @@ describe('correcting the setup', () => {
 
   test('a correction that is answered after a save does not change what was saved', async () => {
     const {phone, result, answerArrives} = await phoneWaitingForCorrection();
-    await phone.dispatch(saveEntry(result.id, entryFields));
+    const {id, photoUris} = result;
+    await phone.dispatch(saveEntry(id, {...entryFields, photoUris}));
     await answerArrives();
     expect(phone.analysis(result.id)).toEqual(result);
   });

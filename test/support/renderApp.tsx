@@ -1,4 +1,5 @@
 import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../../App';
 import {createFakeServices, type FakeServices} from '../../dev/fakes';
@@ -7,6 +8,9 @@ const phone = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, bottom: 34, left: 0, right: 0},
 };
+
+// A sheet looks up its scroll view's native tag, which Jest's ScrollView lacks.
+Object.assign(ScrollView.prototype, {_nativeTag: 1});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -10,6 +10,7 @@ export const result = {
   changeSetup: 'Change setup type',
   notSure: 'Not sure. Please confirm the setup type',
   confirmSetup: 'That’s right',
+  retake: 'New photo',
   chooseSetup: 'Choose setup',
   correcting: 'Analyzing again: {{setup}}',
   correctionFailed:

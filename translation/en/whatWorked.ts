@@ -1,7 +1,6 @@
 export const whatWorked = {
   title: 'What worked',
   best: 'Your best start',
-  methodWithFuels: '{{method}} with {{fuels}}',
   record: 'Lit first try {{firstTries}} times out of {{starts}}',
   tooFew: 'Too few fires to tell',
   noWinner: 'No sure start yet',

@@ -1,5 +1,5 @@
 import type {Services} from '../../../services';
-import {toRows} from '../../../store/persistence/rows';
+import {toRows} from '../../samples/toRows';
 import {sampleSeason} from '../../samples';
 import {sceneIds, sceneUrl, type SceneId} from '../../scenes/catalog';
 
@@ -19,10 +19,5 @@ export async function storeSampleSeason({
     units: regionUnits,
     photoName: scene => photoNames.get(scene)!,
   });
-  await storage.setMany(
-    toRows({
-      analyses: fires.map(fire => fire.analysis),
-      entries: fires.map(fire => fire.entry),
-    }),
-  );
+  await storage.setMany(toRows(fires));
 }

@@ -94,3 +94,11 @@ test('a photo with no hearth says how to retake it', async () => {
     screen.getByText(/^Take another photo from a few steps back/),
   ).toBeOnTheScreen();
 });
+
+test('a photo with no hearth leads back to the camera', async () => {
+  const {analysisClient} = await renderApp();
+  analysisClient.observe({subject: 'no_hearth'});
+  await analyzeSetup();
+  await press('New photo');
+  expect(screen.getByRole('button', {name: 'Take photo'})).toBeEnabled();
+});
