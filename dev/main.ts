@@ -21,7 +21,7 @@ async function main(): Promise<void> {
 
   const model = vision ? createOpenAiModel(vision) : standInModel;
   const serviceUrl = await buildServer({model, settings}).listen({
-    host: LOOPBACK,
+    host: settings.host,
     port: settings.port,
   });
   const previewUrl = await startPreview({
