@@ -35,6 +35,8 @@ export function TabBar({
             key={name}
             role="tab"
             aria-selected={selected}
+            // VoiceOver has no word for the tab role.
+            accessibilityHint={t('common.opensTab')}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
             <Icon shape={icon} color={color} size={24} />

@@ -22,7 +22,7 @@ export const guideIds = [
 export type GuideId = (typeof guideIds)[number];
 
 export const guideSections = ['preparation', 'techniques', 'safety'] as const;
-export type GuideSection = (typeof guideSections)[number];
+type GuideSection = (typeof guideSections)[number];
 
 export interface Guide {
   id: GuideId;

@@ -9,7 +9,7 @@ import {
 } from './enums';
 
 /** What "Use this setup again" passes on from an earlier fire. */
-export const hintsSchema = z.object({
+const hintsSchema = z.object({
   fuels: z.array(z.enum(fuelTypes)).default([]),
   method: z.enum(methods).default('other'),
 });

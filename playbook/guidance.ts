@@ -38,6 +38,11 @@ function everydayGuidance(situation: Situation, method: Method): Guidance {
   };
 }
 
+/** False where a result shows no method or setting, whatever its fields hold. */
+export function hasBurnAdvice({setupType, safetyFlags}: Advice): boolean {
+  return setupType !== 'unknown' && clearEmergencies(safetyFlags).length === 0;
+}
+
 export function guidanceFor(situation: Situation, method: Method): Guidance {
   const everyday = everydayGuidance(situation, method);
   const [emergency] = clearEmergencies(situation.safetyFlags);

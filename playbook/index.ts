@@ -9,6 +9,7 @@ export {
   emergencyPlans,
 } from './emergencies';
 export {firstAid} from './firstAid';
+export {hasBurnAdvice} from './guidance';
 export {guideForDiagnosis, guideForFlag, guideForMethod} from './guides';
 export {methodsFor} from './methods';
 export {narrowDown} from './narrowDown';

@@ -144,15 +144,14 @@ function nextStep(
   answers: Answers,
   scene: Scene,
 ): NarrowStep {
-  const dangers = dangersToAsk(problem);
-  const emergency = dangers.find(({code}) => answers[code] === 'yes')?.code;
+  const emergency = dangerSigns.find(({code}) => answers[code] === 'yes')?.code;
   if (emergency) {
     return {kind: 'emergency', cause: emergency, emergency};
   }
 
   const candidates = causesToAsk(problem);
   const questions = [
-    ...dangers,
+    ...dangersToAsk(problem),
     ...candidates.map(code => ({code, question: causes[code].question})),
   ];
   const open = questions.find(

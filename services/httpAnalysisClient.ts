@@ -7,9 +7,6 @@ import {
 import type {AnalysisRequest} from '../models/request';
 import type {AnalysisClient} from './analysisClient';
 
-/** Advice takes a few thousand characters. A body near Android's 2 MB row limit could not be stored. */
-const MAX_BODY_LENGTH = 100_000;
-
 const serviceErrorSchema = z.object({code: z.enum(serviceErrorCodes)});
 
 /** React Native's FormData takes a file by its URI, and a browser's takes a Blob. */
@@ -66,7 +63,7 @@ export function createHttpAnalysisClient({
       }).catch(failAs('network'));
       const text = await response.text().catch(failAs('network'));
 
-      const body = text.length <= MAX_BODY_LENGTH ? parseJson(text) : undefined;
+      const body = parseJson(text);
       if (!response.ok) {
         const {data: error} = serviceErrorSchema.safeParse(body);
         throw new AnalysisFailure(error?.code ?? 'http_error');

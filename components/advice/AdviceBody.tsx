@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CompleteAnalysis} from '../../models/analysis';
+import type {Answers, CompleteAnalysis} from '../../models/analysis';
 import {clearEmergencies, guideForDiagnosis} from '../../playbook';
-import {useAppDispatch} from '../../store/hooks';
-import {setAnswers} from '../../store/workflows';
 import {AppText} from '../generic/AppText';
 import {AirflowSection} from './AirflowSection';
 import {EmergencySteps} from './EmergencySteps';
@@ -13,14 +11,14 @@ import {NarrowDown} from './NarrowDown';
 import {NoAdvice} from './NoAdvice';
 import {Summary} from './Summary';
 
-/** All the advice under an analysis's flags, for both a fresh result and a saved one. */
-export function AdviceBody({
-  analysis,
-}: {
+interface Props {
   analysis: CompleteAnalysis;
-}): ReactElement {
+  onAnswers: (answers: Answers) => void;
+}
+
+/** All the advice under an analysis's flags, for both a fresh result and a saved one. */
+export function AdviceBody({analysis, onAnswers}: Props): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
 
   const emergencies = clearEmergencies(analysis.safetyFlags);
   if (emergencies.length > 0) {
@@ -42,7 +40,7 @@ export function AdviceBody({
     <NarrowDown
       problem={analysis}
       answers={analysis.answers}
-      onChange={answers => dispatch(setAnswers(analysis.id, answers))}
+      onChange={onAnswers}
       firstGuess={
         <Finding
           label={t('advice.diagnosis')}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {space} from '../../stylesheets/spacing';
 import {AppText} from '../generic/AppText';
 
 export function Disclaimer(): ReactElement {
@@ -17,4 +18,11 @@ export function Disclaimer(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({line: {textAlign: 'center'}});
+const styles = StyleSheet.create({
+  // Tight enough to be one line on a small phone.
+  line: {
+    marginHorizontal: -space.medium,
+    letterSpacing: -0.1,
+    textAlign: 'center',
+  },
+});

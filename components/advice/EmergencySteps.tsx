@@ -8,7 +8,7 @@ import {AppText, Title} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
 import {Section} from '../generic/Page';
 import {Panel} from '../generic/Panel';
-import {EmergencyNumbers} from './EmergencyNumbers';
+import {EmergencyNumbers} from '../generic/EmergencyNumbers';
 import {Steps} from './Steps';
 
 export function EmergencySteps({type}: {type: EmergencyType}): ReactElement {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Answer} from '../../models/enums';
@@ -9,6 +9,8 @@ import {Spread} from '../generic/Spread';
 import {useAnnouncement} from '../generic/useAnnouncement';
 
 const replies = ['yes', 'no', 'not_sure'] as const;
+/** The second tap of a double tap must not answer a question that was never read. */
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
   question: string;
@@ -26,6 +28,15 @@ export function Question({
   const {t} = useTranslation();
   // The first question arrives with the page, and must not talk over a red flag.
   useAnnouncement(position > 1 ? question : undefined);
+  const answeredAt = useRef(0);
+
+  function answer(reply: Answer): void {
+    if (Math.abs(Date.now() - answeredAt.current) >= DOUBLE_TAP_MS) {
+      answeredAt.current = Date.now();
+      onAnswer(reply);
+    }
+  }
+
   return (
     <Panel>
       <Spread>
@@ -42,7 +53,7 @@ export function Question({
             fill
             kind="secondary"
             label={t(`advice.reply.${reply}`)}
-            onPress={() => onAnswer(reply)}
+            onPress={() => answer(reply)}
           />
         ))}
       </ButtonRow>

@@ -1,5 +1,5 @@
 import X from 'lucide-static/icons/x.svg';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Draft} from '../../models/analysis';
@@ -15,11 +15,10 @@ interface Props {
   draft: Draft | undefined;
 }
 
-/** What the user can add to the photos: symptoms, fuels, and a hint from an earlier fire. */
+/** What the user can add to the photos: symptoms, fuels, and what an earlier fire passed on. */
 export function DraftChips({mode, draft}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const hintedMethod = draft?.hints && t(`names.method.${draft.hints.method}`);
 
   function edit(changes: Parameters<typeof editDraft>[1]): void {
     dispatch(editDraft(mode, changes));
@@ -27,17 +26,21 @@ export function DraftChips({mode, draft}: Props): ReactElement {
 
   return (
     <>
-      {hintedMethod && (
-        <ChipRow>
-          <Chip
-            role="button"
-            selected={false}
-            trailingIcon={X}
-            label={t('capture.hint', {method: hintedMethod})}
-            spokenLabel={t('capture.removeHint', {method: hintedMethod})}
-            onPress={() => edit({hints: null})}
-          />
-        </ChipRow>
+      {draft?.hints && (
+        <CarriedOver
+          label={t('capture.hint', {
+            method: t(`names.method.${draft.hints.method}`),
+          })}
+          onRemove={() => edit({hints: null})}
+        />
+      )}
+      {draft?.userOverrideSetup && (
+        <CarriedOver
+          label={t('capture.confirmedSetup', {
+            setup: t(`names.setup.${draft.userOverrideSetup}`),
+          })}
+          onRemove={() => edit({userOverrideSetup: null})}
+        />
       )}
       {mode === 'diagnose' && (
         <Picker
@@ -59,6 +62,28 @@ export function DraftChips({mode, draft}: Props): ReactElement {
   );
 }
 
+function CarriedOver({
+  label,
+  onRemove,
+}: {
+  label: string;
+  onRemove: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ChipRow>
+      <Chip
+        role="button"
+        selected={false}
+        trailingIcon={X}
+        label={label}
+        spokenLabel={t('capture.remove', {label})}
+        onPress={onRemove}
+      />
+    </ChipRow>
+  );
+}
+
 interface PickerProps<Value> {
   label: string;
   values: readonly Value[];
@@ -74,6 +99,9 @@ function Picker<Value extends string>({
   picked,
   onChange,
 }: PickerProps<Value>): ReactElement {
+  // What is already ticked goes first, so that it is not sent from out of view.
+  const [order] = useState(() => [...new Set([...picked, ...values])]);
+
   function toggle(value: Value): void {
     onChange(
       picked.includes(value)
@@ -86,7 +114,7 @@ function Picker<Value extends string>({
     <>
       <Label style={styles.label}>{label}</Label>
       <ChipRow>
-        {values.map(value => (
+        {order.map(value => (
           <Chip
             key={value}
             role="checkbox"

@@ -25,11 +25,12 @@ export function DraftPhotos({photos}: {photos: DraftPhotoSet}): ReactElement {
         </Touchable>
       ))}
       {photos.isAdding && (
-        <ActivityIndicator
-          aria-label={t('capture.adding')}
-          color={darkPalette.text}
-          style={styles.thumbnail}
-        />
+        <View accessible aria-label={t('capture.adding')}>
+          <ActivityIndicator
+            color={darkPalette.text}
+            style={styles.thumbnail}
+          />
+        </View>
       )}
     </View>
   );

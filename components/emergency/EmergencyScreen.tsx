@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {emergencyTypes, type EmergencyType} from '../../models/enums';
 import {burnFirstAid, emergencyPlans} from '../../playbook';
 import {Disclaimer} from '../advice/Disclaimer';
-import {EmergencyNumbers} from '../advice/EmergencyNumbers';
+import {EmergencyNumbers} from '../generic/EmergencyNumbers';
 import {EmergencySteps} from '../advice/EmergencySteps';
 import {GuideLink} from '../advice/GuideLink';
 import {Steps} from '../advice/Steps';

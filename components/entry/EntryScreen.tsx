@@ -2,10 +2,11 @@ import Pencil from 'lucide-static/icons/pencil.svg';
 import Trash from 'lucide-static/icons/trash-2.svg';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {LoggedFire} from '../../models/logEntry';
+import {hasBurnAdvice} from '../../playbook';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectFire} from '../../store/selectors';
 import {deleteEntry} from '../../store/workflows';
-import type {LoggedFire} from '../../models/logEntry';
 import {Disclaimer} from '../advice/Disclaimer';
 import {HighFlags} from '../advice/HighFlags';
 import {Button, ButtonRow} from '../generic/Button';
@@ -77,7 +78,7 @@ export function EntryScreen({
           label={t('compare.action')}
           onPress={() => navigation.navigate('CompareWith', {entryId})}
         />
-        <ReuseButton analysis={analysis} />
+        {hasBurnAdvice(analysis) && <ReuseButton analysis={analysis} />}
       </ButtonRow>
     </>
   );

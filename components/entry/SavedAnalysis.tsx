@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CompleteAnalysis} from '../../models/analysis';
@@ -17,6 +17,8 @@ export function SavedAnalysis({
 }): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  // A saved analysis is a record: the questions can be tried again here, but it keeps what it found.
+  const [answers, setAnswers] = useState(analysis.answers);
   const occasion = [
     t(`names.kind.${analysis.mode}`),
     format(analysis.createdAt, 'd MMM, p'),
@@ -32,7 +34,7 @@ export function SavedAnalysis({
         <Reading analysis={analysis} />
       </View>
       <LesserFlags flags={analysis.safetyFlags} />
-      <AdviceBody analysis={analysis} />
+      <AdviceBody analysis={{...analysis, answers}} onAnswers={setAnswers} />
     </>
   );
 }

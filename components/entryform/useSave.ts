@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {firstInvalidText, tidyFields} from '../../models/entryRules';
@@ -19,6 +20,7 @@ export function useSave(
   location: FormLocation,
 ): Saving {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isSaving, setIsSaving] = useState(false);
   const [savedEntryId, setSavedEntryId] = useState<string>();
@@ -30,7 +32,8 @@ export function useSave(
 
   async function save(withLocation: boolean): Promise<void> {
     const position = withLocation ? await location.read() : undefined;
-    if (firstInvalidText(latest.current)) {
+    const wasDiscarded = !navigation.isFocused();
+    if (wasDiscarded || firstInvalidText(latest.current)) {
       return;
     }
     setIsSaving(true);

@@ -2,17 +2,20 @@ import CircleCheck from 'lucide-static/icons/circle-check.svg';
 import Circle from 'lucide-static/icons/circle.svg';
 import MapPin from 'lucide-static/icons/map-pin.svg';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Animated, {ZoomIn} from 'react-native-reanimated';
 import type {LoggedFire} from '../../models/logEntry';
 import {corners, space} from '../../stylesheets/spacing';
 import {themedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
+import {fireFacts} from './fireFacts';
 import {Icon} from './Icon';
 import {Photo} from './Photo';
 import {shortDate} from './shortDate';
 import {Stars} from './Stars';
 import {Touchable} from './Touchable';
+
+const popIn = ZoomIn.duration(150);
 
 interface Props {
   fire: LoggedFire;
@@ -21,8 +24,9 @@ interface Props {
   checked?: boolean;
 }
 
-function Row({fire: {entry, analysis}, onPress, checked}: Props): ReactElement {
-  const {t} = useTranslation();
+function Row({fire, onPress, checked}: Props): ReactElement {
+  const {entry} = fire;
+  const {setup, method} = fireFacts(fire);
   const styles = useStyles();
   return (
     <Touchable
@@ -31,11 +35,13 @@ function Row({fire: {entry, analysis}, onPress, checked}: Props): ReactElement {
       onPress={() => onPress(entry.id)}
       style={[styles.row, checked && styles.checked]}>
       {checked !== undefined && (
-        <Icon
-          shape={checked ? CircleCheck : Circle}
-          color={checked ? 'accent' : 'muted'}
-          size={22}
-        />
+        <Animated.View key={String(checked)} entering={popIn}>
+          <Icon
+            shape={checked ? CircleCheck : Circle}
+            color={checked ? 'accent' : 'muted'}
+            size={22}
+          />
+        </Animated.View>
       )}
       <Photo name={entry.photoUris[0]} style={styles.thumbnail} />
       <View style={styles.words}>
@@ -48,8 +54,7 @@ function Row({fire: {entry, analysis}, onPress, checked}: Props): ReactElement {
           </AppText>
         </View>
         <AppText variant="secondary">
-          {t(`names.setup.${analysis.setupType}`)} ·{' '}
-          {t(`names.method.${analysis.method}`)}
+          {setup} · {method}
         </AppText>
         <View style={styles.line}>
           <View style={[styles.place, styles.lead]}>

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {fuelsOnHand} from '../../models/analysis';
 import type {LoggedFire} from '../../models/logEntry';
-import {clearEmergencies} from '../../playbook';
+import {hasBurnAdvice} from '../../playbook';
 import {fuelList} from './fuelList';
 
 /** In the order in which an entry and a comparison show them. */
@@ -19,12 +19,9 @@ export function fireFacts({
   entry,
   analysis,
 }: LoggedFire): Record<(typeof factNames)[number], string> {
-  const {setupType, method, damper, airVents, safetyFlags} = analysis;
-  // The result showed no method or setting for these, so the log must not either.
-  const wasAdvised =
-    setupType !== 'unknown' && clearEmergencies(safetyFlags).length === 0;
+  const {setupType, method, damper, airVents} = analysis;
   const ifAdvised = (words: string): string =>
-    wasAdvised ? words : t('entry.notAdvised');
+    hasBurnAdvice(analysis) ? words : t('entry.notAdvised');
   return {
     setup: t(`names.setup.${setupType}`),
     fuels: fuelList(fuelsOnHand(analysis)),

@@ -5,7 +5,7 @@ import {articles} from '../../assets/guides';
 import {space} from '../../stylesheets/spacing';
 import {Disclaimer} from '../advice/Disclaimer';
 import {AppText, Heading, Label, Title} from '../generic/AppText';
-import {Page, Section} from '../generic/Page';
+import {EdgeToEdge, Page, Section} from '../generic/Page';
 import {Screen} from '../generic/Screen';
 import type {ScreenProps} from '../routes';
 import {ArticleBody} from './ArticleBody';
@@ -32,11 +32,11 @@ export function ArticleScreen({route}: ScreenProps<'Article'>): ReactElement {
         </View>
         <Section>
           <Heading style={styles.related}>{t('guides.related')}</Heading>
-          <View style={styles.edgeToEdge}>
+          <EdgeToEdge>
             {relatedIds.map(id => (
               <GuideRow key={id} id={id} />
             ))}
-          </View>
+          </EdgeToEdge>
         </Section>
       </Page>
     </Screen>
@@ -46,5 +46,4 @@ export function ArticleScreen({route}: ScreenProps<'Article'>): ReactElement {
 const styles = StyleSheet.create({
   labeled: {gap: space.tight},
   related: {marginTop: space.small},
-  edgeToEdge: {marginHorizontal: -space.page},
 });

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-static/icons/chevron-right.svg';
 import FlameKindling from 'lucide-static/icons/flame-kindling.svg';
 import Flame from 'lucide-static/icons/flame.svg';
@@ -6,13 +5,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Mode} from '../../models/enums';
-import {useAppSelector} from '../../store/hooks';
-import {selectDraft} from '../../store/selectors';
 import {corners, space} from '../../stylesheets/spacing';
 import {themedStyles} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
+import {useStartAnalysis} from '../generic/useStartAnalysis';
 
 const looks = {
   setup: {icon: FlameKindling, color: 'onAccent'},
@@ -22,23 +20,13 @@ const looks = {
 export function ModeCard({mode}: {mode: Mode}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const draft = useAppSelector(state => selectDraft(state, mode));
+  const start = useStartAnalysis(mode);
   const {icon, color} = looks[mode];
-
-  function open(): void {
-    if (draft?.status === 'pending') {
-      navigation.navigate('Result', {analysisId: draft.id});
-    } else {
-      navigation.navigate('Capture', {mode});
-    }
-  }
-
   return (
     <Touchable
       aria-label={t(`names.mode.${mode}`)}
       accessibilityHint={t(`home.purpose.${mode}`)}
-      onPress={open}
+      onPress={start}
       style={[styles.card, styles[mode]]}>
       <View style={styles.disc}>
         <Icon shape={icon} color="ember" size={30} />

@@ -22,10 +22,13 @@ import {Touchable} from '../generic/Touchable';
 
 function selectUnfinished(state: RootState): Analysis[] {
   return modes
-    .flatMap(mode => [
-      selectDraft(state, mode),
-      selectUnsavedResult(state, mode),
-    ])
+    .flatMap(mode => {
+      const draft = selectDraft(state, mode);
+      // A pending analysis is about to replace the older result, even under an open form.
+      return draft?.status === 'pending'
+        ? [draft]
+        : [draft, selectUnsavedResult(state, mode)];
+    })
     .filter(analysis => analysis !== undefined)
     .filter(analysis => analysis.photoUris.length > 0);
 }

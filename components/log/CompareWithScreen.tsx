@@ -10,6 +10,7 @@ import {EmptyHearth} from '../generic/EmptyHearth';
 import {EmptyState} from '../generic/EmptyState';
 import {Gone} from '../generic/Gone';
 import {Screen} from '../generic/Screen';
+import {useStartAnalysis} from '../generic/useStartAnalysis';
 import type {ScreenProps} from '../routes';
 import {FireBrowser} from './FireBrowser';
 
@@ -20,6 +21,7 @@ export function CompareWithScreen({
 }: ScreenProps<'CompareWith'>): ReactElement {
   const {entryId} = route.params;
   const {t} = useTranslation();
+  const start = useStartAnalysis('setup');
   const fire = useAppSelector(state => selectFire(state, entryId));
   const others = useAppSelector(selectFires).filter(other => other !== fire);
 
@@ -32,10 +34,7 @@ export function CompareWithScreen({
         <EmptyState
           picture={<EmptyHearth width={150} />}
           message={t('log.nothingToCompare')}>
-          <Button
-            label={t('names.mode.setup')}
-            onPress={() => navigation.replace('Capture', {mode: 'setup'})}
-          />
+          <Button label={t('names.mode.setup')} onPress={start} />
         </EmptyState>
       </Screen>
     );

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -8,11 +7,12 @@ import {Button} from '../generic/Button';
 import {EmptyHearth} from '../generic/EmptyHearth';
 import {EmptyState} from '../generic/EmptyState';
 import {TabScreen} from '../generic/Screen';
+import {useStartAnalysis} from '../generic/useStartAnalysis';
 import {UnreadableNotice} from './UnreadableNotice';
 
 export function EmptyLog(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const start = useStartAnalysis('setup');
   return (
     <TabScreen>
       <ScrollView contentContainerStyle={styles.page}>
@@ -21,10 +21,7 @@ export function EmptyLog(): ReactElement {
         <EmptyState
           picture={<EmptyHearth width={190} />}
           message={t('log.empty')}>
-          <Button
-            label={t('names.mode.setup')}
-            onPress={() => navigation.navigate('Capture', {mode: 'setup'})}
-          />
+          <Button label={t('names.mode.setup')} onPress={start} />
         </EmptyState>
       </ScrollView>
     </TabScreen>

@@ -12,6 +12,7 @@ import {IconButton} from '../generic/IconButton';
 import {LinkButton} from '../generic/LinkButton';
 import {TabScreen} from '../generic/Screen';
 import {Spread} from '../generic/Spread';
+import {useAnnouncement} from '../generic/useAnnouncement';
 import type {TabProps} from '../routes';
 import {EmptyLog} from './EmptyLog';
 import {FireBrowser} from './FireBrowser';
@@ -23,6 +24,9 @@ export function LogScreen({navigation}: TabProps<'Log'>): ReactElement {
   const fires = useAppSelector(selectFires);
   const selection = useSelection();
   const [first, second] = selection.ids ?? [];
+  const tally =
+    selection.ids && t('log.selected', {number: selection.ids.length});
+  useAnnouncement(tally);
   const openEntry = useCallback(
     (entryId: string): void => navigation.navigate('Entry', {entryId}),
     [navigation],
@@ -49,9 +53,7 @@ export function LogScreen({navigation}: TabProps<'Log'>): ReactElement {
       footer={
         selection.ids && (
           <Spread>
-            <AppText aria-live="polite">
-              {t('log.selected', {number: selection.ids.length})}
-            </AppText>
+            <AppText>{tally}</AppText>
             <Button
               label={t('compare.action')}
               disabled={!second}

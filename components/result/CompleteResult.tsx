@@ -6,7 +6,11 @@ import type {Mode} from '../../models/enums';
 import {clearEmergencies} from '../../playbook';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectEntryOf} from '../../store/selectors';
-import {correctSetup, startDiagnosisFrom} from '../../store/workflows';
+import {
+  correctSetup,
+  setAnswers,
+  startDiagnosisFrom,
+} from '../../store/workflows';
 import {AdviceBody} from '../advice/AdviceBody';
 import {Disclaimer} from '../advice/Disclaimer';
 import {LesserFlags} from '../advice/FlagNotice';
@@ -49,6 +53,12 @@ export function CompleteResult({analysis, onCapture}: Props): ReactElement {
     }
   }
 
+  const advice = (
+    <AdviceBody
+      analysis={analysis}
+      onAnswers={answers => dispatch(setAnswers(analysis.id, answers))}
+    />
+  );
   const footer = (
     <>
       <Disclaimer />
@@ -80,7 +90,7 @@ export function CompleteResult({analysis, onCapture}: Props): ReactElement {
             <PhotoPager photoUris={analysis.photoUris} />
           )
         }>
-        {isEmergency && <AdviceBody analysis={analysis} />}
+        {isEmergency && advice}
         <LesserFlags flags={flags} />
         <SetupHeading
           analysis={analysis}
@@ -94,7 +104,7 @@ export function CompleteResult({analysis, onCapture}: Props): ReactElement {
             onRetake={() => onCapture(analysis.mode)}
           />
         )}
-        {!isEmergency && <AdviceBody analysis={analysis} />}
+        {!isEmergency && advice}
       </Page>
       {choosing && (
         <SetupSheet

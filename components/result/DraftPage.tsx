@@ -37,7 +37,7 @@ export function DraftPage({draft, buttons, children}: Props): ReactElement {
       <Page top={photos}>
         <Section>{children}</Section>
         {draft.mode === 'diagnose' && (
-          <FirstAid symptoms={draft.symptoms} setup={null} />
+          <FirstAid symptoms={draft.symptoms} setup={draft.userOverrideSetup} />
         )}
       </Page>
     </Screen>

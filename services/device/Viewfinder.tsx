@@ -21,6 +21,7 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement | null {
   const [device, setDevice] = useState<CameraDevice>();
   const [status, setStatus] = useState<CameraStatus>({state: 'starting'});
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const output = usePhotoOutput({
     containerFormat: 'jpeg',
     // The smallest preset above the size that is kept, so the shutter is quick.
@@ -37,8 +38,8 @@ export function Viewfinder({
   }, []);
 
   useEffect(() => {
-    onStatus(status);
-  }, [onStatus, status]);
+    onStatus(isInterrupted ? {state: 'unavailable'} : status);
+  }, [onStatus, status, isInterrupted]);
 
   useImperativeHandle(
     ref,
@@ -61,11 +62,14 @@ export function Viewfinder({
       device={device}
       outputs={[output]}
       isActive={active}
-      enableNativeTapToFocusGesture
-      enableNativeZoomGesture
       onStarted={() => setStatus({state: 'ready', hasFlash: device.hasFlash})}
       onStopped={() => setStatus(afterStop)}
       onError={() => setStatus({state: 'unavailable'})}
+      // Another app holding the camera is an interruption, and so is leaving Ingle.
+      onInterruptionStarted={reason =>
+        setIsInterrupted(reason !== 'video-device-not-available-in-background')
+      }
+      onInterruptionEnded={() => setIsInterrupted(false)}
     />
   );
 }

@@ -29,16 +29,17 @@ function requestFor(analysis: Analysis, units: Units): AnalysisRequest {
   return {...choicesOf(analysis), units};
 }
 
+/** Answers outlast a new setup, since they may have found an emergency. */
 function withAdvice(analysis: Analysis, advice: Advice): CompleteAnalysis {
   return {
     ...advice,
     ...choicesOf(analysis),
     id: analysis.id,
-    createdAt: analysis.createdAt,
+    createdAt: new Date().toISOString(),
     photoUris: analysis.photoUris,
     status: 'complete',
     errorCode: null,
-    answers: {},
+    answers: analysis.status === 'complete' ? analysis.answers : {},
   };
 }
 
@@ -96,7 +97,14 @@ export function correctSetup(analysisId: string, setup: KnownSetup): Workflow {
         {
           onAdvice: advice => {
             const withFlags = carryFlagsOver(earlier, advice, request);
-            dispatch(analysisSet(withAdvice(corrected, withFlags)));
+            // Questions can be answered while the request is under way.
+            const latest = selectAnalysis(getState(), analysisId) ?? earlier;
+            dispatch(
+              analysisSet({
+                ...withAdvice(latest, withFlags),
+                userOverrideSetup: setup,
+              }),
+            );
             dispatch(correctionEnded(analysisId));
           },
           onFailure: errorCode =>

@@ -9,9 +9,17 @@ import {cancelAnalysis} from './analyses';
 import {importPhoto, removeUnusedPhotos} from './photos';
 import {oneAtATime, storedOrUndone, type Workflow} from './workflow';
 
-type DraftChoices = Partial<
-  Pick<Draft, 'userFuels' | 'symptoms' | 'hints' | 'userOverrideSetup'>
+type DraftChoices = Pick<
+  Draft,
+  'userFuels' | 'symptoms' | 'hints' | 'userOverrideSetup'
 >;
+
+const noChoices: DraftChoices = {
+  userFuels: [],
+  symptoms: [],
+  userOverrideSetup: null,
+  hints: null,
+};
 
 function blankDraft(mode: Mode): Draft {
   return {
@@ -19,10 +27,7 @@ function blankDraft(mode: Mode): Draft {
     createdAt: new Date().toISOString(),
     mode,
     photoUris: [],
-    userFuels: [],
-    symptoms: [],
-    userOverrideSetup: null,
-    hints: null,
+    ...noChoices,
     status: 'draft',
     errorCode: null,
   };
@@ -44,12 +49,19 @@ function edited(draft: Draft, changes: Partial<Draft>): Draft {
 }
 
 /** Never rejects or undoes: a ticked symptom must reach the analysis even on a full disk. */
-export function editDraft(mode: Mode, changes: DraftChoices): Workflow {
+export function editDraft(
+  mode: Mode,
+  changes: Partial<DraftChoices>,
+): Workflow {
   return async (dispatch, _getState, {persistence}) => {
     const draft = dispatch(takeForEditing(mode)) ?? blankDraft(mode);
     dispatch(analysisSet(edited(draft, changes)));
     await persistence.flush();
   };
+}
+
+export function clearChoices(mode: Mode): Workflow {
+  return editDraft(mode, noChoices);
 }
 
 function attachPhoto(mode: Mode, name: string): Workflow {
@@ -112,6 +124,7 @@ export function startDiagnosisFrom(analysisId: string): Workflow {
         editDraft('diagnose', {
           userFuels: fuelsOnHand(analysis),
           symptoms: analysis.symptoms,
+          userOverrideSetup: analysis.userOverrideSetup,
         }),
       );
     }

@@ -7,6 +7,7 @@ export {
 } from './analyses';
 export {
   addDraftPhoto,
+  clearChoices,
   editDraft,
   removeDraftPhoto,
   reuseSetup,

@@ -1,6 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {analyzeSetup} from '../support/analyze';
-import {renderApp, user} from '../support/renderApp';
+import {renderApp} from '../support/renderApp';
 
 beforeEach(async () => {
   const {analysisClient} = await renderApp();
@@ -20,7 +20,7 @@ test('the banner comes above the steps', () => {
   );
 });
 
-test('a tap does not collapse the banner', async () => {
-  await user.press(screen.getByRole('alert'));
-  expect(screen.getByRole('alert')).toHaveTextContent(/Move it at least/);
+test('the banner’s only control is its link to a guide, so it cannot be collapsed', () => {
+  const banner = within(screen.getByTestId('high-flag'));
+  expect(banner.getByRole('button')).toHaveAccessibleName(/^Read the guide/);
 });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {reply} from '../support/analyze';
 import {press, renderApp} from '../support/renderApp';
 
 beforeEach(async () => {
@@ -19,7 +20,6 @@ test('the offline checks say that they are not an analysis', () => {
 });
 
 test('the offline questions can reach an emergency', async () => {
-  await press('No');
-  await press('Yes');
+  await reply('No', 'Yes');
   expect(screen.getByText('Smoke from a pellet hopper')).toBeOnTheScreen();
 });

@@ -29,6 +29,25 @@ test('a draft without photos is not offered', async () => {
   expect(screen.queryByText('Pick up where you left off')).toBeNull();
 });
 
+test('symptoms left without a photo are not carried to the next fire', async () => {
+  await renderApp();
+  await press('Diagnose a burning fire');
+  await press('Weak draw', 'checkbox');
+  await press('Close');
+  await press('Diagnose a burning fire');
+  expect(screen.getByRole('checkbox', {name: 'Weak draw'})).not.toBeChecked();
+});
+
+test('a result that is about to be replaced is not offered', async () => {
+  const {analysisClient} = await renderApp();
+  await analyzeSetup();
+  await press('Back');
+  analysisClient.answerWith('delay');
+  await analyzeSetup();
+  await press('Back');
+  expect(screen.queryByText('Ready, not saved to the log')).toBeNull();
+});
+
 test('a mode’s button returns to its pending analysis', async () => {
   const {analysisClient} = await renderApp();
   analysisClient.answerWith('delay');

@@ -15,6 +15,11 @@ test('a failed load shows an error, never an empty log', async () => {
   expect(screen.getByText(/could not read its data/)).toBeOnTheScreen();
 });
 
+test('a failed load still offers the emergency numbers', async () => {
+  await launchWithOneFailedRead();
+  expect(screen.getByRole('button', {name: /^Call 911/})).toBeOnTheScreen();
+});
+
 test('Retry opens the app after a failed load', async () => {
   await launchWithOneFailedRead();
   await press('Retry');

@@ -1,4 +1,4 @@
-import {press} from './renderApp';
+import {press, wait} from './renderApp';
 
 /** From Home to the result of a setup analysis. */
 export async function analyzeSetup(...fuels: string[]) {
@@ -10,6 +10,14 @@ export async function analyzeSetup(...fuels: string[]) {
 export async function diagnose(...symptoms: string[]) {
   await press('Diagnose a burning fire');
   await photographAndSend(symptoms);
+}
+
+/** Answers "Narrow it down", reading each question first. */
+export async function reply(...replies: string[]) {
+  for (const name of replies) {
+    await wait(1000);
+    await press(name);
+  }
 }
 
 async function photographAndSend(chips: string[]) {

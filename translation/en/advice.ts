@@ -73,19 +73,19 @@ export const advice = {
   none: {
     gas_or_electric: {
       title: 'There is no fire to build here',
-      body: 'Ingle advises only on fires that burn wood, coal or pellets. Run this one as its manual says. The rating plate names its fuel: if that is wood, choose the setup above.',
+      body: 'Ingle advises only on fires that burn wood, coal or pellets. Run this one as its manual says. Its rating plate names the fuel that it takes.',
     },
     no_hearth: {
       title: 'No fireplace, stove or fire pit in view',
-      body: 'Take another photo from a few steps back, with the whole opening and the floor in the frame. Or choose the setup above.',
+      body: 'Take another photo from a few steps back, with the whole opening and the floor in the frame.',
     },
     unclear: {
       title: 'The photo is too unclear to read',
-      body: 'Turn on a light or the flash, hold still, and fit in the whole opening. Or choose the setup above.',
+      body: 'Turn on a light or the flash, hold still, and fit in the whole opening.',
     },
     solid_fuel: {
       title: 'Ingle could not tell the setup',
-      body: 'Steps and settings differ for each one. Choose yours above, or take another photo from a few steps back.',
+      body: 'Steps and settings differ for each one. A photo from a few steps back may show which it is.',
     },
   },
 };

@@ -6,6 +6,7 @@ export const common = {
   retry: 'Retry',
   clearSearch: 'Clear search',
   openGuides: 'Browse the guides',
+  opensTab: 'Opens this tab',
   openSettings: 'Open settings',
   gone: 'This is no longer on your phone.',
   removePhoto: 'Remove photo {{number}}',

@@ -4,6 +4,7 @@ export const emergency = {
   getOut: 'Get out, then call',
   stayOut:
     'Get everyone away from the fire and into fresh air. Do not go back for anything.',
+  inShort: 'Chimney fire or CO alarm? Get everyone out, then call.',
   callFromSafety: 'Call from outside, away from the fire',
   call: 'Call {{number}}, {{place}}',
   cannotDial: 'This device cannot make calls. Dial {{number}} on a phone.',

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {openNewEntry} from '../../support/log';
-import {press, renderApp} from '../../support/renderApp';
+import {press, renderApp, wait} from '../../support/renderApp';
 
 const rounded = '44.2795, -73.9799';
 
@@ -81,6 +81,17 @@ describe('with the setting on', () => {
     jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('I/O error'));
     await press('Save with current location');
     expect(screen.getByText(rounded)).toBeOnTheScreen();
+  });
+
+  test('a form that is discarded during the read is not saved', async () => {
+    locator.read = () =>
+      new Promise(resolve => setTimeout(resolve, 5000, locator.reading));
+    await press('Smoky', 'radio');
+    await press('Save with current location');
+    await press('Back');
+    await press('Discard changes');
+    await wait(5000);
+    expect(screen.getByText('Save to log')).toBeOnTheScreen();
   });
 
   test('an edit does not offer the location on saving', async () => {

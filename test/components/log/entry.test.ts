@@ -39,6 +39,13 @@ test('a saved emergency shows no damper setting', async () => {
   expect(screen.queryByText('Fully open')).toBeNull();
 });
 
+test('a gas fire’s setup cannot be used again', async () => {
+  await openEntry(
+    fire('Frost', {}, {setupType: 'unknown', subject: 'gas_or_electric'}),
+  );
+  expect(screen.queryByText('Use this setup again')).toBeNull();
+});
+
 test('a photo whose file is missing gives way to a placeholder', async () => {
   await openEntry(filledIn);
   fireEvent(screen.getByLabelText('Photo'), 'error');

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {diagnose} from '../../support/analyze';
+import {diagnose, reply} from '../../support/analyze';
 import {press, renderApp, restartApp} from '../../support/renderApp';
 
 const blockedFlue = 'The flue may be blocked';
@@ -9,9 +9,7 @@ async function answerAboutSmoke(...replies) {
   const services = await renderApp();
   services.analysisClient.observe({fire: 'burning', causes: ['wet_wood']});
   await diagnose('Smoke into room');
-  for (const reply of replies) {
-    await press(reply);
-  }
+  await reply(...replies);
   return services;
 }
 
@@ -59,9 +57,9 @@ describe('a fireplace that turns out to be gas', () => {
     analysisClient.observe({setupType: 'open_fireplace', fire: 'burning'});
     await diagnose('Smoke into room');
     while (!screen.queryByText(/artificial gas logs/)) {
-      await press('No');
+      await reply('No');
     }
-    await press('Yes');
+    await reply('Yes');
   });
 
   test('gets no steps for a wood fire', () => {
@@ -74,10 +72,32 @@ describe('a fireplace that turns out to be gas', () => {
   });
 });
 
+test('a double tap answers only one question', async () => {
+  await answerAboutSmoke('No');
+  await press('No');
+  expect(screen.getByText(/^2 of \d+$/)).toBeOnTheScreen();
+});
+
+test('an emergency outlasts a correction of the setup', async () => {
+  await answerAboutSmoke('No', 'Yes');
+  await press('Change setup type');
+  await press(/Pellet stove/, 'radio');
+  expect(screen.getByText('Chimney fire')).toBeOnTheScreen();
+});
+
+test('a saved diagnosis keeps its cause when the questions are tried again', async () => {
+  await answerAboutSmoke('No', 'No', 'Yes');
+  await press('Save to log');
+  await press('Save');
+  await press('Start the questions over');
+  await press('Back');
+  expect(screen.getByText(blockedFlue)).toBeOnTheScreen();
+});
+
 test('No to everything ends at getting help', async () => {
   await answerAboutSmoke();
   while (screen.queryByText('Narrow it down')) {
-    await press('No');
+    await reply('No');
   }
   expect(screen.getByText('Stop and get help')).toBeOnTheScreen();
 });

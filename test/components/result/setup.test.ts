@@ -95,6 +95,19 @@ test('a photo with no hearth says how to retake it', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Diagnose again keeps a corrected setup', async () => {
+  const {analysisClient} = await renderApp();
+  await analyzeSetup();
+  await press('Change setup type');
+  await press(/Pellet stove/, 'radio');
+  await press('Diagnose again');
+  await press('Take photo');
+  await press('Analyze');
+  expect(analysisClient.requests[2].request.userOverrideSetup).toBe(
+    'pellet_stove',
+  );
+});
+
 test('a photo with no hearth leads back to the camera', async () => {
   const {analysisClient} = await renderApp();
   analysisClient.observe({subject: 'no_hearth'});

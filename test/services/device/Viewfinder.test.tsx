@@ -73,6 +73,20 @@ test('a camera that starts after a failure is ready again', async () => {
   expect(status().state).toBe('ready');
 });
 
+test('a camera that another app takes is unavailable', async () => {
+  const {status} = await openViewfinder();
+  fireEvent(screen.root, 'interruptionStarted', 'unknown');
+  expect(status()).toEqual({state: 'unavailable'});
+});
+
+test('a camera that is handed back is ready again', async () => {
+  const {status} = await openViewfinder();
+  fireEvent(screen.root, 'started');
+  fireEvent(screen.root, 'interruptionStarted', 'unknown');
+  fireEvent(screen.root, 'interruptionEnded');
+  expect(status().state).toBe('ready');
+});
+
 test('an inactive viewfinder switches the camera off', async () => {
   await openViewfinder({active: false});
   expect(screen.root).toHaveProp('isActive', false);

@@ -5,10 +5,10 @@ import {Linking, View} from 'react-native';
 import {emergencyNumbers} from '../../playbook';
 import {corners, space} from '../../stylesheets/spacing';
 import {themedStyles} from '../../stylesheets/theme';
-import {AppText, Label} from '../generic/AppText';
-import {Icon} from '../generic/Icon';
-import {showToast} from '../generic/toasts';
-import {Touchable} from '../generic/Touchable';
+import {AppText, Label} from './AppText';
+import {Icon} from './Icon';
+import {showToast} from './toasts';
+import {Touchable} from './Touchable';
 
 /** Every number is shown, because a phone's region setting does not say where its owner is. */
 export function EmergencyNumbers(): ReactElement {
