@@ -1,15 +1,20 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 
 export const platforms = ['android', 'ios'] as const;
 export type Platform = (typeof platforms)[number];
 
 /** Runs one of React Native's own scripts and returns what it printed. */
 export function runReactNative(script: string, args: string[]): string {
-  return execFileSync(
+  const {status, stdout} = spawnSync(
     process.execPath,
     [`node_modules/react-native/${script}`, ...args],
     {encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit']},
   );
+  if (status !== 0) {
+    // The script has printed why, and a stack trace of ours would bury that.
+    process.exit(1);
+  }
+  return stdout;
 }
 
 /** Prints each problem, and makes the command fail if there is any. */

@@ -5,6 +5,7 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 import type {LoggedFire} from '../../models/logEntry';
+import {listRow} from '../../stylesheets/rows';
 import {corners, space} from '../../stylesheets/spacing';
 import {themedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
@@ -81,15 +82,7 @@ function Row({fire, onPress, checked}: Props): ReactElement {
 export const FireRow = memo(Row);
 
 const useStyles = themedStyles(palette => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    paddingHorizontal: space.page,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: palette.hairline,
-  },
+  row: listRow(palette),
   checked: {backgroundColor: palette.panel},
   thumbnail: {width: 84, height: 64, borderRadius: corners.picture},
   words: {flex: 1},

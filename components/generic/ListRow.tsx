@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-static/icons/chevron-right.svg';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {corners, space, TOUCH_TARGET} from '../../stylesheets/spacing';
+import {listRow} from '../../stylesheets/rows';
+import {corners, TOUCH_TARGET} from '../../stylesheets/spacing';
 import {themedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Icon, type IconShape} from './Icon';
@@ -41,15 +42,7 @@ export function ListRow({
 }
 
 const useStyles = themedStyles(palette => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    paddingHorizontal: space.page,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: palette.hairline,
-  },
+  row: listRow(palette),
   tile: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

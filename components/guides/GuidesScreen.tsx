@@ -1,4 +1,3 @@
-import SearchX from 'lucide-static/icons/search-x.svg';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -13,13 +12,10 @@ import {useAppSelector} from '../../store/hooks';
 import {selectUnits} from '../../store/selectors';
 import {space} from '../../stylesheets/spacing';
 import {Heading, Title} from '../generic/AppText';
-import {Button} from '../generic/Button';
 import {CountPill} from '../generic/CountPill';
-import {EmptyState} from '../generic/EmptyState';
-import {Icon} from '../generic/Icon';
+import {NoMatch} from '../generic/NoMatch';
 import {TabScreen} from '../generic/Screen';
 import {SearchField} from '../generic/SearchField';
-import {useAnnouncement} from '../generic/useAnnouncement';
 import {GuideRow} from './GuideRow';
 
 const allArticles = Object.values(articles);
@@ -70,21 +66,16 @@ function SearchResults({query, onShowAll}: SearchResultsProps): ReactElement {
   const units = useAppSelector(selectUnits);
   const index = useMemo(() => indexGuides(allArticles, units), [units]);
   const matches = searchGuides(index, query);
-  useAnnouncement(matches.length === 0 ? t('guides.noMatch') : undefined);
 
   if (matches.length > 0) {
     return <GuideList title={t('guides.results')} guides={matches} />;
   }
   return (
-    <EmptyState
-      picture={<Icon shape={SearchX} color="muted" size={48} />}
-      message={t('guides.noMatch')}>
-      <Button
-        kind="secondary"
-        label={t('guides.showAll')}
-        onPress={onShowAll}
-      />
-    </EmptyState>
+    <NoMatch
+      message={t('guides.noMatch')}
+      clearLabel={t('guides.showAll')}
+      onClear={onShowAll}
+    />
   );
 }
 

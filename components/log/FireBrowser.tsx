@@ -1,16 +1,12 @@
-import SearchX from 'lucide-static/icons/search-x.svg';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {LoggedFire} from '../../models/logEntry';
 import {queryLog, wholeLog} from '../../models/logQuery';
 import {space} from '../../stylesheets/spacing';
-import {Button} from '../generic/Button';
-import {EmptyState} from '../generic/EmptyState';
 import {FireRow} from '../generic/FireRow';
-import {Icon} from '../generic/Icon';
+import {NoMatch} from '../generic/NoMatch';
 import {SearchField} from '../generic/SearchField';
-import {useAnnouncement} from '../generic/useAnnouncement';
 import {LogFilters} from './LogFilters';
 import {useSearchPreparation} from './useSearchPreparation';
 
@@ -37,7 +33,6 @@ export function FireBrowser({
   const [query, setQuery] = useState(wholeLog);
   const matches = useMemo(() => queryLog(fires, query), [fires, query]);
   useSearchPreparation(fires);
-  useAnnouncement(matches.length === 0 ? t('log.noMatch') : undefined);
 
   const header = (
     <View style={styles.header}>
@@ -53,15 +48,11 @@ export function FireBrowser({
     </View>
   );
   const noMatch = (
-    <EmptyState
-      picture={<Icon shape={SearchX} color="muted" size={48} />}
-      message={t('log.noMatch')}>
-      <Button
-        kind="secondary"
-        label={t('log.showAll')}
-        onPress={() => setQuery({...wholeLog, order: query.order})}
-      />
-    </EmptyState>
+    <NoMatch
+      message={t('log.noMatch')}
+      clearLabel={t('log.showAll')}
+      onClear={() => setQuery({...wholeLog, order: query.order})}
+    />
   );
 
   return (

@@ -7,7 +7,7 @@ import {chromium, type Page} from 'playwright-core';
 /** Metro builds the whole app when the first page asks for it. */
 export const FIRST_BUILD_MS = 300_000;
 
-export interface RunningPreview {
+interface RunningPreview {
   /** A blank page the size of a phone, with storage of its own. */
   newPhone: () => Promise<Page>;
   stop: () => Promise<void>;

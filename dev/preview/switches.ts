@@ -16,7 +16,7 @@ const switchesSchema = z.object({
   locationDenied: offAtFirst,
   diskFull: offAtFirst,
 });
-export type Switches = z.infer<typeof switchesSchema>;
+type Switches = z.infer<typeof switchesSchema>;
 
 function readSwitches(): Switches {
   return switchesSchema.parse({...localStorage});

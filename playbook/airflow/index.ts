@@ -9,7 +9,7 @@ import type {AirNeed, PhaseTable, Setting} from './setting';
 import {coalStoveAirflow, woodStoveAirflow} from './stoves';
 import {outdoorAirflow, pelletAirflow} from './uncontrolled';
 
-export interface Airflow extends Setting {
+interface Airflow extends Setting {
   /** Which control `airVents` is the setting of. */
   ventName: 'air_vents' | 'bottom_vent';
   /** Many stoves have no damper, so theirs is shown with "if you have one". */
