@@ -6,7 +6,6 @@ import {advise} from '../playbook';
 import {beforeDeadline, startDeadline} from './deadline';
 import {ServiceError} from './errors';
 import {createConcurrencyLimit, createDailyLimit} from './limits';
-import {preparePhoto} from './photos';
 import type {ServiceSettings} from './settings';
 import {readUpload} from './upload';
 import type {VisionModel} from './vision/visionModel';
@@ -41,12 +40,9 @@ export async function analyzeRoute(
       'upload_timeout',
       () => readUpload(request),
     );
-    const prepared = await beforeDeadline(signal, 'upload_timeout', () =>
-      Promise.all(photos.map(preparePhoto)),
-    );
     // Only a model call costs money, so a refused upload leaves the day's count alone.
     const observation = await beforeDeadline(signal, 'model_timeout', () =>
-      limitDaily(() => model.observe(prepared, analysisRequest, signal)),
+      limitDaily(() => model.observe(photos, analysisRequest, signal)),
     );
     return advise(observation, analysisRequest);
   }

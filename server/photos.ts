@@ -4,6 +4,8 @@ import {ServiceError} from './errors';
 
 const MAX_MEGAPIXELS = 25;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+/** Optimized coding buffers the whole picture, to save a few percent of its size. */
+const JPEG_OPTIONS = {quality: PHOTO_QUALITY, optimizeCoding: false};
 
 // The cache would keep recent photos in memory after their requests end.
 sharp.cache(false);
@@ -20,7 +22,7 @@ export function shrinkToJpeg(image: Sharp): Promise<Buffer> {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg({quality: PHOTO_QUALITY})
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 

@@ -4,6 +4,7 @@ import {MAX_PHOTOS} from '../models/photo';
 import type {AnalysisRequest} from '../models/request';
 import {ServiceError} from './errors';
 import {readFields, type Field} from './fields';
+import {preparePhoto} from './photos';
 
 const MAX_PHOTO_MEGABYTES = 4;
 
@@ -14,6 +15,7 @@ const limits = {
 };
 
 interface Upload {
+  /** Ready for the model. The originals are not kept. */
   photos: Buffer[];
   analysisRequest: AnalysisRequest;
 }
@@ -62,5 +64,8 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (photos.length === 0) {
     throw new ServiceError('no_photo');
   }
-  return {photos, analysisRequest: readFields(fields)};
+  return {
+    analysisRequest: readFields(fields),
+    photos: await Promise.all(photos.map(preparePhoto)),
+  };
 }

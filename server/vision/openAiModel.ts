@@ -1,3 +1,4 @@
+import {ReadableStream} from 'node:stream/web';
 import OpenAI, {APIError} from 'openai';
 import type {Observation} from '../../playbook';
 import {ServiceError} from '../errors';
@@ -12,6 +13,26 @@ function rejectAsUnavailable(error: unknown): never {
   throw new ServiceError('model_unavailable', {
     modelStatus: error instanceof APIError ? error.status : undefined,
   });
+}
+
+/**
+ * A stream's bytes are freed once sent. Given an object, the SDK and fetch hold
+ * several copies of each photo until the model answers.
+ */
+function asStream(chat: ChatRequest): OpenAI.RequestOptions {
+  const bytes = Buffer.from(JSON.stringify(chat));
+  return {
+    headers: {
+      'content-type': 'application/json',
+      'content-length': String(bytes.length),
+    },
+    body: new ReadableStream({
+      start(controller): void {
+        controller.enqueue(bytes);
+        controller.close();
+      },
+    }),
+  };
 }
 
 /** Any model behind OpenAI's Chat Completions protocol, hosted or self-hosted. */
@@ -29,23 +50,23 @@ export function createOpenAiModel(
     // At the debug level it logs the photos.
     logLevel: 'off',
     maxRetries: 0,
-    // The operator vouched for this address only.
-    fetchOptions: {redirect: 'manual'},
+    // The operator vouched for this address only. With these two options fetch
+    // also keeps no second copy of the photos to send after a redirect.
+    fetchOptions: {redirect: 'error', window: null},
   });
-
-  async function send(chat: ChatRequest, signal: AbortSignal): Promise<string> {
-    const response = await client.chat.completions
-      .create(chat, {signal})
-      .asResponse();
-    return response.text();
-  }
 
   return {
     async observe(photos, request, signal): Promise<Observation> {
-      const chat = buildChatRequest(photos, request, settings);
-      const body = await withOneRetry(() => send(chat, signal), signal).catch(
-        rejectAsUnavailable,
-      );
+      // Built for each try, so that only the photos are held in between.
+      const send = (): Promise<string> =>
+        client
+          .post('/chat/completions', {
+            ...asStream(buildChatRequest(photos, request, settings)),
+            signal,
+          })
+          .asResponse()
+          .then(response => response.text());
+      const body = await withOneRetry(send, signal).catch(rejectAsUnavailable);
       const completion = readCompletion(body);
       if (completion.usage) {
         onOutputTokens?.(completion.usage.completion_tokens);

@@ -55,6 +55,15 @@ test('a setup answer needs no causes', async () => {
   expect(outcome.causes).toEqual([]);
 });
 
+test('the request is JSON of a stated length, since not every server takes chunks', async () => {
+  const {calls} = await observeWith([answers(stove)]);
+
+  expect(calls[0].headers).toMatchObject({
+    'content-type': 'application/json',
+    'content-length': String(calls[0].body.length),
+  });
+});
+
 test('the key is sent as a bearer token', async () => {
   const {calls} = await observeWith([answers(stove)], {apiKey: 'ours'});
 
@@ -133,6 +142,12 @@ test.each([
   const {outcome} = await observeWith([failure, answers(stove)]);
 
   expect(outcome).toEqual(stove);
+});
+
+test('a retry sends the photos again', async () => {
+  const {calls} = await observeWith([fails(500), answers(stove)]);
+
+  expect(String(calls[1].body)).toContain(btoa('photo'));
 });
 
 test('there is only one retry', async () => {
