@@ -19,7 +19,7 @@ describe('a clear emergency', () => {
       {mode},
     );
     expect(clearEmergencies(advice.safetyFlags)).toEqual(['hopper_fire']);
-    expect(advice.steps).toEqual(emergencyPlans['hopper_fire'].steps);
+    expect(advice.steps).toEqual(emergencyPlans.hopper_fire.steps);
   });
 
   test('replaces the vent setting and the fixes', () => {
@@ -28,7 +28,7 @@ describe('a clear emergency', () => {
     ).toMatchObject({
       airVents: 'not_applicable',
       diagnosis: 'Chimney fire',
-      fixes: emergencyPlans['chimney_fire'].steps,
+      fixes: emergencyPlans.chimney_fire.steps,
     });
   });
 
@@ -68,7 +68,7 @@ describe('a clear emergency', () => {
         {code: 'Overfire', severity: 'critical', message: 'It glows.'},
       ],
     });
-    expect(steps).toEqual(emergencyPlans['overfire'].steps);
+    expect(steps).toEqual(emergencyPlans.overfire.steps);
   });
 
   test.each(emergencyTypes)(
