@@ -14,8 +14,9 @@ const methodNames: Partial<Record<Method, RegExp>> = {
   lean_to: /lean[-_]to/i,
 };
 
+/** An underscore counts as a space, since a model may write a code such as log_cabin. */
 function clip(text: string, maxLength: number): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  const characters = [...text.replace(/[\s_]+/g, ' ').trim()];
   return characters.length > maxLength
     ? `${characters
         .slice(0, maxLength - 1)

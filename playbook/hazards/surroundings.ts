@@ -110,6 +110,25 @@ export const surroundingHazards = {
     ],
     guideId: 'clearances',
   },
+  no_ring: {
+    sign: 'a fire on the ground with no ring or pit around it',
+    severity: 'medium',
+    headline: 'Nothing holds the fire in.',
+    check: 'Check whether a ring or pit holds the fire in.',
+    action: [
+      {
+        on: outdoors,
+        lit: true,
+        text: 'Keep it small, and wet the ground around it.',
+      },
+      {
+        on: outdoors,
+        lit: false,
+        text: 'Use a ring or pit, with a circle {10 ft|3.1 m} across cleared to bare soil.',
+      },
+    ],
+    guideId: 'outdoor-fires',
+  },
   hot_stones: {
     sign: 'wet or river stones around an outdoor fire, or any stone in its coals',
     severity: 'medium',

@@ -35,3 +35,8 @@ test('a long sighting is cut short between characters', () => {
   }).safetyFlags;
   expect(flag?.seen).toBe(`${'🔥'.repeat(79)}…`);
 });
+
+test('a code in the summary reads as words', () => {
+  const {summary} = analyze({summary: 'These splits suit top_down.'});
+  expect(summary).toBe('These splits suit top down.');
+});
