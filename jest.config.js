@@ -3,7 +3,8 @@ const nodeFolders =
 const phoneFolders = '{acceptance,components,services,store,stylesheets}';
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a file's first test also waits for React Native to be compiled.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',
