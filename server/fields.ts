@@ -1,6 +1,6 @@
 import {analysisRequestSchema, type AnalysisRequest} from '../models/request';
 import {ServiceError} from './errors';
-import {parseJson} from './json';
+import {parseJson} from '../models/json';
 
 /** A text part. Its value is already parsed if it came as application/json. */
 export interface Field {

@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {z} from 'zod';
-import {parseJson} from './json';
+import {parseJson} from '../models/json';
 
 type Environment = Record<string, string | undefined>;
 

@@ -4,6 +4,7 @@ import {
   serviceErrorCodes,
   type FailureCode,
 } from '../models/failures';
+import {parseJson} from '../models/json';
 import type {AnalysisRequest} from '../models/request';
 import type {AnalysisClient} from './analysisClient';
 
@@ -33,15 +34,6 @@ function toForm(request: AnalysisRequest, photos: PhotoPart[]): FormData {
     form.append('photos', photo as Blob);
   }
   return form;
-}
-
-/** Undefined for what is not JSON, such as a proxy's error page. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 export function createHttpAnalysisClient({

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import sharp from 'sharp';
 import {z} from 'zod';
 import {fuelTypes, setupTypes, subjects} from '../../models/enums';
-import {parseJson} from '../../server/json';
+import {parseJson} from '../../models/json';
 import {shrinkToJpeg} from '../../server/photos';
 
 const labelSchema = z.object({

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {observationSchema, type Observation} from '../../playbook';
 import {ServiceError} from '../errors';
-import {parseJson} from '../json';
+import {parseJson} from '../../models/json';
 
 const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
