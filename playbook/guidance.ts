@@ -39,7 +39,10 @@ function everydayGuidance(situation: Situation, method: Method): Guidance {
 }
 
 /** False where a result shows no method or setting, whatever its fields hold. */
-export function hasBurnAdvice({setupType, safetyFlags}: Advice): boolean {
+export function hasBurnAdvice({
+  setupType,
+  safetyFlags,
+}: Pick<Advice, 'setupType' | 'safetyFlags'>): boolean {
   return setupType !== 'unknown' && clearEmergencies(safetyFlags).length === 0;
 }
 

@@ -2,9 +2,8 @@ import type {Advice, SafetyFlag} from '../models/advice';
 import type {Method, VentSetting} from '../models/enums';
 import type {AnalysisRequest} from '../models/request';
 import {parseResponse, type ParsedResponse} from '../models/response';
-import {clearEmergencies} from './emergencies';
 import {clearFlag, namesOneDanger, orderFlags, ruleFlags} from './flags';
-import {guidanceFor, type Guidance} from './guidance';
+import {guidanceFor, hasBurnAdvice, type Guidance} from './guidance';
 import {hearthOf, stoves, woodFires, type Hearth} from './hearth';
 import {holdFixes, holdStep} from './holds';
 import type {Scene} from './lines';
@@ -96,9 +95,8 @@ export function readAdvice(
   const own = guidanceFor(situation, method);
   const isOverruled =
     findings.setupType !== sent.setupType ||
-    findings.setupType === 'unknown' ||
     method !== sent.method ||
-    clearEmergencies(safetyFlags).length > 0;
+    !hasBurnAdvice(situation);
   return {
     ...findings,
     method,
