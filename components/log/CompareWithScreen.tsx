@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../store/hooks';
@@ -23,7 +23,11 @@ export function CompareWithScreen({
   const {t} = useTranslation();
   const start = useStartAnalysis('setup');
   const fire = useAppSelector(state => selectFire(state, entryId));
-  const others = useAppSelector(selectFires).filter(other => other !== fire);
+  const fires = useAppSelector(selectFires);
+  const others = useMemo(
+    () => fires.filter(other => other !== fire),
+    [fires, fire],
+  );
 
   if (!fire) {
     return <Gone />;

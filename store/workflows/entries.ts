@@ -58,10 +58,12 @@ export function saveEntry(
       fireSet({entry, analysis: withOnlyPhotos(analysis, entry.photoUris)}),
     );
     const undo = (): void => {
-      dispatch(entryRemoved(entry.id));
-      dispatch(
-        earlier ? fireSet({entry: earlier, analysis}) : analysisSet(analysis),
-      );
+      if (earlier) {
+        dispatch(fireSet({entry: earlier, analysis}));
+      } else {
+        dispatch(entryRemoved(entry.id));
+        dispatch(analysisSet(analysis));
+      }
     };
     await dispatch(storedOrUndone(persistence.commit(), undo));
     await dispatch(
